@@ -1,0 +1,19 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 4000;
+export const MIN_DATE = '1990-01-01';
+export const WEIGHT_KG_RANGE = { min: 0.1, max: 150 };
+export const APPOINTMENT_MINUTES_RANGE = { min: 15, max: 480 };
+export const INTERVAL_DAYS_RANGE = { min: 0, max: 3650 };
+export const INACTIVE_DAYS_RANGE = { min: 1, max: 3650 };
+export const FREQUENCY_HOURS_RANGE = { min: 1, max: 72 };
+export const DURATION_DAYS_RANGE = { min: 1, max: 365 };
+export const MAX_MEDICATION_COUNT = 10;
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_PRICE_MINOR_UNITS = 99_999_999_999;
+export const MAX_SYMPTOMS_LENGTH = 2000;
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_BACKUP_BYTES = 256 * MEGABYTE;
+export const MAX_SPREADSHEET_BYTES = 10 * MEGABYTE;
+export const MAX_UNPACKED_WORKBOOK_BYTES = 100 * MEGABYTE;
+export const MAX_SPREADSHEET_ROW_COUNT = 20_000;

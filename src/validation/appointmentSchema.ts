@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { APPOINTMENT_MINUTES_RANGE } from '@/config/inputLimits';
+import { joinDateAndTime } from '@/domain/dates';
+import { t } from '@/i18n';
+import { buildIntegerSchema, dateSchema, notesSchema, petIdSchema, servicesSchema } from './fields';
+
+export const timeSchema = z.iso.time({ precision: -1, error: t('validation.time') });
+export const durationMinSchema = buildIntegerSchema(APPOINTMENT_MINUTES_RANGE);
+
+export const appointmentSchema = z
+  .object({
+    petId: petIdSchema,
+    services: servicesSchema,
+    date: dateSchema,
+    time: timeSchema,
+    durationMin: durationMinSchema,
+    notes: notesSchema,
+  })
+  .transform(({ date, time, ...fields }) => ({ ...fields, start: joinDateAndTime(date, time) }));
+
+export type AppointmentValues = z.input<typeof appointmentSchema>;
+export type AppointmentOutput = z.output<typeof appointmentSchema>;

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import type { LocalDate } from '@/domain/dates';
+import { CARE_TYPES, type CareType } from '@/domain/entities';
+import { t } from '@/i18n';
+import type { CareInput } from '@/services/careRecords';
+import {
+  buildNameSchema,
+  buildPastDateSchema,
+  intervalDaysSchema,
+  optionalNameSchema,
+  petIdSchema,
+} from './fields';
+
+type CareValues = Record<
+  'petId' | 'title' | 'performedOn' | 'lotNumber' | 'intervalDays',
+  string
+> & { type: CareType };
+
+export function buildCareSchema(today: LocalDate): z.ZodType<CareInput, CareValues> {
+  return z.object({
+    petId: petIdSchema,
+    type: z.enum(CARE_TYPES),
+    title: buildNameSchema(t('validation.careTitle')),
+    performedOn: buildPastDateSchema(today),
+    lotNumber: optionalNameSchema,
+    intervalDays: intervalDaysSchema,
+  });
+}

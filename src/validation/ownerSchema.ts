@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { normalizePhoneNumber } from '@/domain/phoneNumbers';
+import type { Region } from '@/domain/regions';
+import { t } from '@/i18n';
+import type { OwnerInput } from '@/services/owners';
+import { buildNameSchema, buildOptionalSchema, notesSchema } from './fields';
+
+export type OwnerValues = Record<'name' | 'phone' | 'notes', string>;
+
+export function buildOwnerSchema(region: Region): z.ZodType<OwnerInput, OwnerValues> {
+  return z.object({
+    name: buildNameSchema(t('validation.name')),
+    phone: buildOptionalSchema(
+      (text) => normalizePhoneNumber(text, region)?.e164 ?? null,
+      t('validation.phone'),
+    ),
+    notes: notesSchema,
+  });
+}
