@@ -1,0 +1,129 @@
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import type { LocalDate } from '@/domain/dates';
+import type { Owner, Pet, PetDetail, PetSummary } from '@/domain/entities';
+import { buildSearchText, buildSortKey } from '@/domain/text';
+import type { Connection } from './createDatabase';
+import type { Page } from './paging';
+import { latestWeightColumn, petSummaryColumns } from './petSummary';
+import { owners, pets } from './schema';
+import { matchSearchTerms } from './conditions';
+
+type PetRow = typeof pets.$inferSelect;
+type OwnerSearchFields = Pick<Owner, 'name' | 'phone'>;
+export type PetAttributes = Omit<Pet, 'id' | 'createdAt' | 'deceasedOn'>;
+
+export interface PetFilter {
+  query: string;
+  includesDeceased: boolean;
+  today: LocalDate;
+}
+
+export interface PetListRow extends PetSummary {
+  isInTreatment: boolean;
+}
+
+export function buildPetIndexColumns(
+  pet: Pick<Pet, 'name' | 'microchip'>,
+  owner: OwnerSearchFields,
+): Pick<PetRow, 'sortKey' | 'searchText'> {
+  return {
+    sortKey: buildSortKey(pet.name),
+    searchText: buildSearchText([pet.name, owner.name, owner.phone, pet.microchip]),
+  };
+}
+
+export function listPets(
+  connection: Connection,
+  filter: PetFilter,
+  page: Page,
+): Promise<PetListRow[]> {
+  const isInTreatment = sql`exists (
+    select 1 from treatments join treatment_medications on treatment_id = treatments.id
+    where treatments.pet_id = pets.id and suspended_on is null and start_date <= ${filter.today}
+      and date(start_date, duration_days || ' days') > ${filter.today}
+  )`.mapWith(Boolean);
+  return connection
+    .select({ ...petSummaryColumns, isInTreatment })
+    .from(pets)
+    .innerJoin(owners, eq(owners.id, pets.ownerId))
+    .where(
+      and(
+        matchSearchTerms(pets.searchText, filter.query),
+        filter.includesDeceased ? undefined : isNull(pets.deceasedOn),
+      ),
+    )
+    .orderBy(pets.sortKey, pets.searchText)
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function countPets(connection: Connection): Promise<number> {
+  return connection.$count(pets);
+}
+
+export async function findPet(connection: Connection, petId: string): Promise<PetDetail | null> {
+  const pet = await connection
+    .select({ ...getTableColumns(pets), ...petSummaryColumns, weightKg: latestWeightColumn })
+    .from(pets)
+    .innerJoin(owners, eq(owners.id, pets.ownerId))
+    .where(eq(pets.id, petId))
+    .get();
+  return pet ?? null;
+}
+
+export async function insertPet(
+  connection: Connection,
+  pet: PetAttributes & Pick<Pet, 'id' | 'createdAt'>,
+  owner: OwnerSearchFields,
+): Promise<void> {
+  await connection.insert(pets).values({ ...pet, ...buildPetIndexColumns(pet, owner) });
+}
+
+export async function updatePet(
+  connection: Connection,
+  pet: PetAttributes & Pick<Pet, 'id'>,
+  owner: OwnerSearchFields,
+): Promise<void> {
+  const { id, ...fields } = pet;
+  await connection
+    .update(pets)
+    .set({ ...fields, ...buildPetIndexColumns(pet, owner) })
+    .where(eq(pets.id, id));
+}
+
+/** A pet's `searchText` includes its owner's name and phone, so it changes with them. */
+export async function refreshPetSearchText(
+  connection: Connection,
+  ownerId: string,
+  owner: OwnerSearchFields,
+): Promise<void> {
+  const ownerPets = await connection.select().from(pets).where(eq(pets.ownerId, ownerId));
+  for (const pet of ownerPets) await updatePet(connection, pet, owner);
+}
+
+export function listOwnerPets(
+  connection: Connection,
+  ownerId: string,
+  page: Page,
+): Promise<PetSummary[]> {
+  return connection
+    .select(petSummaryColumns)
+    .from(pets)
+    .innerJoin(owners, eq(owners.id, pets.ownerId))
+    .where(eq(pets.ownerId, ownerId))
+    .orderBy(pets.deceasedOn, pets.sortKey)
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function updatePetDeceasedOn(
+  connection: Connection,
+  petId: string,
+  deceasedOn: LocalDate | null,
+): Promise<void> {
+  await connection.update(pets).set({ deceasedOn }).where(eq(pets.id, petId));
+}
+
+export async function deletePetRow(connection: Connection, petId: string): Promise<void> {
+  await connection.delete(pets).where(eq(pets.id, petId));
+}

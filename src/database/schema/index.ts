@@ -1,0 +1,6 @@
+export * from './appointments';
+export * from './care';
+export * from './patients';
+export * from './preferences';
+export * from './restore';
+export * from './treatments';

@@ -1,0 +1,10 @@
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onDismiss: () => void;
+}

@@ -1,0 +1,5 @@
+export interface SecureStorage {
+  /** Resolves to null for a missing key, and rejects when the storage cannot be read. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}

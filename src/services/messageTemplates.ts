@@ -1,0 +1,39 @@
+import type { Connection } from '@/database/createDatabase';
+import { getEditedMessageBodies, replaceMessageBody } from '@/database/messageTemplates';
+import type { MessageTemplateId, Settings } from '@/domain/entities';
+import { renderMessage, type MessageValues } from '@/domain/messages';
+import { t } from '@/i18n';
+import type { WriteContext } from './runWrite';
+
+export type MessageBodies = Record<MessageTemplateId, string>;
+
+export interface MessageTemplate {
+  id: MessageTemplateId;
+  body: string;
+}
+
+export function getDefaultMessageBodies(): MessageBodies {
+  return t('messages.defaults', { returnObjects: true });
+}
+
+export async function getMessageBodies(connection: Connection): Promise<MessageBodies> {
+  return { ...getDefaultMessageBodies(), ...(await getEditedMessageBodies(connection)) };
+}
+
+export function saveMessageTemplate(
+  { connection }: WriteContext,
+  { id, body }: MessageTemplate,
+): Promise<void> {
+  return replaceMessageBody(connection, id, body === getDefaultMessageBodies()[id] ? null : body);
+}
+
+export function composeMessage(
+  body: string,
+  values: MessageValues,
+  { practiceName }: Settings,
+): string {
+  return renderMessage(body, {
+    ...values,
+    practice: practiceName || t('messages.unnamedPractice'),
+  });
+}
