@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { ProGate } from '@/components/plans/ProGate';
+import { TemplateEditor } from '@/components/treatments/TemplateEditor';
+
+export default function NewTemplateRoute(): ReactElement {
+  return (
+    <ProGate feature="templates">
+      <TemplateEditor template={{}} />
+    </ProGate>
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { sizeTokens, spaceTokens } from '@/design/tokens';
+import type { PagedRows } from '@/hooks/usePagedQuery';
+import { ErrorState } from './ErrorState';
+import { GroupedCell } from './GroupedCell';
+import { ListPlaceholder } from './ListPlaceholder';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+  list: PagedRows<Item>;
+  renderRow: (item: Item, index: number) => ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the rows, at the full width of the screen. */
+  header?: ReactElement;
+  /** Draws all the rows as one card. */
+  isGrouped?: boolean;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
+}
+
+const SCROLL_ANCHORING = { disabled: true };
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderRow,
+  emptyState,
+  header,
+  isGrouped,
+  scrollResetKey,
+  getItemType,
+}: PagedListProps<Item>): ReactElement {
+  const { rows, query } = list;
+  const status = query?.status ?? 'success';
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+
+  const hasRows = status === 'success' && rows.length > 0;
+  const state = (
+    <View style={styles.state}>
+      {status === 'pending' && <ListPlaceholder />}
+      {query?.status === 'error' && <ErrorState onRetry={query.refetch} />}
+      {status === 'success' && emptyState}
+    </View>
+  );
+
+  // FlashList does not stretch its empty component, so a state alone could not be centered in it.
+  if (!hasRows && !header) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.stateContainer}
+      >
+        {state}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={hasRows ? rows : []}
+      keyExtractor={(item) => item.id}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>
+          {isGrouped ? (
+            <GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
+              {renderRow(item, index)}
+            </GroupedCell>
+          ) : (
+            renderRow(item, index)
+          )}
+        </View>
+      )}
+      ListHeaderComponent={header ?? <View style={styles.topSpace} />}
+      ListEmptyComponent={state}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stateContainer: { flexGrow: 1, paddingVertical: spaceTokens.md },
+  state: { flexGrow: 1, paddingHorizontal: spaceTokens.lg },
+  topSpace: { height: spaceTokens.md },
+  row: { paddingHorizontal: spaceTokens.lg },
+  // The last row scrolls clear of the "+" button and the home indicator.
+  content: { paddingBottom: sizeTokens.addButton + 2 * spaceTokens.lg },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizeTokens } from '@/design/tokens';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { HeaderPanel } from './HeaderPanel';
+import { Row } from './Row';
+
+interface TopBarProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function TopBar({ title, action }: TopBarProps): ReactElement {
+  return (
+    <HeaderPanel>
+      <Row justify="space-between">
+        <BackButton />
+        <AppText variant="heading" role="heading" numberOfLines={2} isCentered>
+          {title}
+        </AppText>
+        <View style={styles.action}>{action}</View>
+      </Row>
+    </HeaderPanel>
+  );
+}
+
+const styles = StyleSheet.create({ action: { minWidth: sizeTokens.touchTarget } });

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ServiceField } from '@/components/appointments/ServiceField';
+import { DoseFields } from '@/components/care/DoseFields';
+import { NextCareField } from '@/components/care/NextCareField';
+import { showCareToast } from '@/components/care/showCareToast';
+import { cardStyles } from '@/components/common/Card';
+import { FormSheet } from '@/components/common/form/FormSheet';
+import { TextField } from '@/components/common/form/TextField';
+import { Grid } from '@/components/common/Grid';
+import { LinkButton } from '@/components/common/LinkButton';
+import { Row } from '@/components/common/Row';
+import { PetAvatar } from '@/components/pets/PetAvatar';
+import { spaceTokens } from '@/design/tokens';
+import { DOSE_TYPES } from '@/domain/entities';
+import { getVisitDate } from '@/domain/visits';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useSaveVisit } from '@/hooks/visits';
+import type { CareResult } from '@/services/careRecords';
+import type { VisitDraft } from '@/services/visitDraft';
+import { PriceField } from './PriceField';
+import { RebookingField } from './RebookingField';
+import { useVisitForm } from './useVisitForm';
+
+interface VisitSheetProps {
+  draft: VisitDraft;
+  /** A walk-in has no booked services, so the sheet starts by asking for them. */
+  isWalkIn?: boolean;
+  onClose: () => void;
+}
+
+export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: appointmentId, pet, notes } = draft.appointment;
+  const form = useVisitForm(draft);
+  const { control } = form;
+  const services = useWatch({ control, name: 'services' });
+  const saveVisit = useSaveVisit();
+  const serviceField = useDisclosure(isWalkIn);
+  const notesField = useDisclosure(notes !== null);
+
+  function handleSaved(result: CareResult): void {
+    onClose();
+    showCareToast(result);
+  }
+
+  return (
+    <FormSheet
+      title={t('visits.title')}
+      subtitle={t('visits.subtitle', { name: pet.name })}
+      leading={<PetAvatar pet={pet} size={46} />}
+      submitLabel={t('care.save')}
+      form={form}
+      onSubmit={(input) => saveVisit({ ...input, appointmentId })}
+      onSaved={handleSaved}
+      onClose={onClose}
+    >
+      {serviceField.isOpen && <ServiceField control={control} name="services" />}
+      <Grid minCellWidth={130} gap="md">
+        <TextField
+          control={control}
+          name="weightKg"
+          label={t('pets.fields.weight')}
+          unit={t('units.kg')}
+          inputMode="decimal"
+        />
+        <PriceField form={form} />
+      </Grid>
+      <FormProvider {...form}>
+        {DOSE_TYPES.filter((type) => services.includes(type)).map((type) => (
+          <View key={type} style={[cardStyles.inset, styles.dose]}>
+            <DoseFields
+              pet={pet}
+              type={type}
+              namePrefix={`care.${type}.`}
+              performedOn={getVisitDate(draft.appointment)}
+            />
+          </View>
+        ))}
+        {services.includes('bath') && (
+          <NextCareField
+            type="bath"
+            name="care.bath.intervalDays"
+            performedOn={getVisitDate(draft.appointment)}
+          />
+        )}
+      </FormProvider>
+      <RebookingField form={form} draft={draft} />
+      {notesField.isOpen && (
+        <TextField
+          control={control}
+          name="notes"
+          label={t('common.notes')}
+          multiline
+          autoFocus={notes === null}
+        />
+      )}
+      <Row wrap gap="none" style={styles.links}>
+        {!notesField.isOpen && (
+          <LinkButton icon="add" label={t('common.notes')} onPress={notesField.open} />
+        )}
+        <LinkButton
+          icon="add"
+          label={t('treatments.treatment')}
+          onPress={() =>
+            router.navigate({ pathname: '/treatments/new', params: { petId: pet.id } })
+          }
+        />
+        {!serviceField.isOpen && (
+          <LinkButton icon="add" label={t('appointments.services')} onPress={serviceField.open} />
+        )}
+      </Row>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  dose: { gap: spaceTokens.md, padding: spaceTokens.md },
+  links: { columnGap: spaceTokens.lg, marginVertical: -spaceTokens.sm },
+});
