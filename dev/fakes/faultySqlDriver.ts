@@ -1,0 +1,14 @@
+import type { SqlDriver } from '@/dependencies/sqlDriver';
+import type { FakeDevice } from './fakeDevice';
+
+/** Makes `driver` fail as the `storage` switch says, to show the error states. */
+export function createFaultySqlDriver(driver: SqlDriver, device: FakeDevice): SqlDriver {
+  return {
+    async executeStatement(statement, parameters) {
+      const { storage } = device.getState();
+      if (storage === 'unreadable') throw new Error('disk I/O error');
+      if (storage === 'full' && statement === 'commit') throw new Error('database or disk is full');
+      return driver.executeStatement(statement, parameters);
+    },
+  };
+}
