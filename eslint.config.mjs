@@ -9,13 +9,10 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/__tests__/**'];
 const APP_FILES = ['index.tsx', 'app/**', 'src/**'];
 
-const PACKAGE_ROOTS = [
-  'date-fns',
-  'date-fns/locale',
-  '@expo/vector-icons',
-  '@expo-google-fonts/inter',
-  '@expo-google-fonts/montserrat',
-].map((name) => ({ name, message: 'Import by subpath: the package root bundles every module.' }));
+const PACKAGE_ROOTS = ['date-fns', 'date-fns/locale', '@expo/vector-icons', 'zod'].map((name) => ({
+  name,
+  message: 'Import by subpath: the package root bundles every module.',
+}));
 
 const NO_PARENT = { regex: '^\\.\\./', message: 'Use the @/ alias.' };
 const NO_DEV = { regex: '^(@dev|\\./dev)/', message: 'Only tests, e2e and benchmarks import dev.' };

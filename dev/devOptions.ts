@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { migrateDatabase } from '@/database/migrateDatabase';
 import { settings } from '@/database/schema';
 import type { LocalDateTime } from '@/domain/dates';
@@ -14,6 +14,8 @@ export interface DevOptions extends Partial<DeviceSwitches> {
   scenario?: Scenario;
   plan?: (typeof RESTART_OPTIONS.plan)[number];
   now?: LocalDateTime;
+  /** Selects the data of a generated scenario. */
+  seed?: number;
 }
 
 const choiceSchemas = Object.entries({ ...RESTART_OPTIONS, ...DEVICE_SWITCHES }).map(
@@ -21,12 +23,16 @@ const choiceSchemas = Object.entries({ ...RESTART_OPTIONS, ...DEVICE_SWITCHES })
 );
 
 export const devOptionsSchema: z.ZodType<DevOptions> = z
-  .object({ ...Object.fromEntries(choiceSchemas), now: z.iso.datetime({ local: true }) })
+  .object({
+    ...Object.fromEntries(choiceSchemas),
+    now: z.string().datetime({ local: true }),
+    seed: z.coerce.number(),
+  })
   .partial();
 
 export async function applyDevOptions(
   dependencies: FakeDependencies,
-  { scenario, plan, now, ...switches }: DevOptions,
+  { scenario, plan, now, seed, ...switches }: DevOptions,
 ): Promise<void> {
   const { database, clock, device } = dependencies;
   device.setState({ storage: 'available' });
@@ -34,7 +40,7 @@ export async function applyDevOptions(
 
   await migrateDatabase(database);
   const isFirstVisit = (await database.runQuery((connection) => connection.$count(settings))) === 0;
-  if (scenario ?? isFirstVisit) await loadScenario(dependencies, scenario ?? 'demo');
+  if (scenario ?? isFirstVisit) await loadScenario(dependencies, scenario ?? 'demo', seed);
   if (plan) await storePlan(dependencies, plan);
   device.setState(switches);
 }

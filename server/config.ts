@@ -1,9 +1,9 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 const countSchema = z.coerce.number().int().positive();
 
 const configSchema = z.object({
-  MODEL_BASE_URL: z.url({ protocol: /^https?$/ }),
+  MODEL_BASE_URL: z.string().url().startsWith('http'),
   MODEL_API_KEY: z.string(),
   MODEL_NAME: z.string(),
   MODEL_RESPONSE_FORMAT: z.enum(['json_schema', 'json_object', 'none']).default('json_object'),
@@ -19,7 +19,7 @@ const configSchema = z.object({
 
 export type ServerConfig = z.output<typeof configSchema>;
 
-/** An empty variable counts as unset. The error names each bad variable, and never its value. */
+/** An empty variable counts as unset. The error names each bad variable. */
 export function parseServerConfig(environment: Record<string, string | undefined>): ServerConfig {
   const variables = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value?.trim()),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { MAX_NAME_LENGTH } from '@/config/inputLimits';
 import { MAX_SUGGESTION_COUNT, type Suggestions } from '@/domain/suggestions';
 import { HttpError } from './httpError';

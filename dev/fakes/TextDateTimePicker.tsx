@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { ActionButton } from '@/components/common/ActionButton';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { TextField } from '@/components/common/form/TextField';
@@ -17,7 +17,7 @@ import { t } from '@/i18n';
 import { timeSchema } from '@/validation/appointmentSchema';
 
 const FORMATS = {
-  date: { label: 'AAAA-MM-DD', schema: z.object({ text: z.iso.date('Fecha no válida') }) },
+  date: { label: 'AAAA-MM-DD', schema: z.object({ text: z.string().date('Fecha no válida') }) },
   time: { label: 'HH:MM', schema: z.object({ text: timeSchema }) },
 };
 

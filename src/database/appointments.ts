@@ -22,9 +22,15 @@ import type { Appointment, AppointmentWithPet, Service } from '@/domain/entities
 import { RecordNotFoundError } from '@/domain/errors';
 import { matchDateRange, matchLivingPet } from './conditions';
 import type { Connection } from './createDatabase';
+import { buildJsonObject, buildJsonRow, unwrapRows } from './jsonRow';
 import { ALL_ROWS, FIRST_ROW, type Page } from './paging';
-import { petSummaryColumns } from './petSummary';
+import { PET_SUMMARY_FIELDS } from './petSummary';
 import { appointments, careRecords, owners, pets, weightMeasurements } from './schema';
+
+const appointmentRow = buildJsonRow<AppointmentWithPet>({
+  ...getTableColumns(appointments),
+  pet: buildJsonObject(PET_SUMMARY_FIELDS),
+});
 
 export function selectAppointments(
   connection: Connection,
@@ -33,14 +39,15 @@ export function selectAppointments(
   order: SQL = asc(appointments.start),
 ): Promise<AppointmentWithPet[]> {
   return connection
-    .select({ ...getTableColumns(appointments), pet: petSummaryColumns })
+    .select({ row: appointmentRow })
     .from(appointments)
     .innerJoin(pets, eq(pets.id, appointments.petId))
     .innerJoin(owners, eq(owners.id, pets.ownerId))
     .where(condition)
     .orderBy(order)
     .limit(page.limit)
-    .offset(page.offset);
+    .offset(page.offset)
+    .then(unwrapRows);
 }
 
 export async function findAppointment(
@@ -93,6 +100,21 @@ export function listAppointmentsByStatus(
 ): Promise<AppointmentWithPet[]> {
   const order = status === 'pending' ? asc(appointments.start) : desc(appointments.start);
   return selectAppointments(connection, eq(appointments.status, status), page, order);
+}
+
+/** Walks the whole table in order of `start`, without the growing cost of an offset. */
+export function listAppointmentsAfter(
+  connection: Connection,
+  previous: Appointment | undefined,
+  limit: number,
+): Promise<AppointmentWithPet[]> {
+  const position = sql`${appointments.start}, ${appointments.id}`;
+  return selectAppointments(
+    connection,
+    previous && sql`(${position}) > (${previous.start}, ${previous.id})`,
+    { limit, offset: 0 },
+    position,
+  );
 }
 
 function matchUnfinished(now: LocalDateTime): SQL | undefined {

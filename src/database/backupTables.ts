@@ -43,6 +43,7 @@ interface RowChunk {
 
 const CHUNK_ROW_COUNT = 1000;
 const PHOTO_CHUNK_ROW_COUNT = 25;
+const DELETE_BATCH_ROW_COUNT = 10_000;
 
 export function getColumnNames(table: SQLiteTable): string[] {
   return Object.values(getTableColumns(table)).map(({ name }) => name);
@@ -80,7 +81,15 @@ export async function deleteAllRows(
   reportProgress = ignoreProgress,
 ): Promise<void> {
   for (const [tableIndex, table] of BACKUP_TABLES.toReversed().entries()) {
-    await reportProgress(tableIndex / BACKUP_TABLES.length);
-    await connection.delete(table);
+    // In batches, because one statement would stall the progress for seconds on a large table.
+    const rowCount = await connection.$count(table);
+    for (let deletedCount = 0; deletedCount < rowCount; deletedCount += DELETE_BATCH_ROW_COUNT) {
+      await reportProgress((tableIndex + deletedCount / rowCount) / BACKUP_TABLES.length);
+      await connection
+        .delete(table)
+        .where(
+          sql`rowid in (select rowid from ${table} order by rowid limit ${DELETE_BATCH_ROW_COUNT})`,
+        );
+    }
   }
 }

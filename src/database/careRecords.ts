@@ -91,13 +91,13 @@ export async function listRecentCareTitles(
   species: Species,
 ): Promise<string[]> {
   const records = await connection
-    .select({ title: careRecords.title })
+    .select({ title: careRecords.title, species: pets.species })
     .from(careRecords)
     .innerJoin(pets, eq(pets.id, careRecords.petId))
-    .where(and(eq(careRecords.type, type), eq(pets.species, species)))
+    .where(eq(careRecords.type, type))
     .orderBy(desc(careRecords.performedOn))
     .limit(RECENT_RECORD_COUNT);
-  return records.map(({ title }) => title);
+  return records.filter((record) => record.species === species).map(({ title }) => title);
 }
 
 export async function upsertCareRecord(connection: Connection, record: CareRecord): Promise<void> {

@@ -1,11 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { LocalDate, LocalDateTime } from '@/domain/dates';
 import type { Owner, Pet } from '@/domain/entities';
 import { matchAnyValue } from './conditions';
 import type { Connection } from './createDatabase';
+import { buildJsonObject, buildJsonRow, unwrapRows } from './jsonRow';
 import { refreshOwnerLastVisit } from './owners';
-import type { Page } from './paging';
-import { latestWeightColumn } from './petSummary';
+import { LATEST_WEIGHT_SQL } from './petSummary';
 import { owners, pets } from './schema';
 
 export interface OwnerWithPet {
@@ -16,18 +16,23 @@ export interface OwnerWithPet {
   nextVaccinationOn: LocalDate | null;
 }
 
-export function listOwnersWithPets(connection: Connection, page: Page): Promise<OwnerWithPet[]> {
-  const nextVaccinationOn = sql<LocalDate | null>`(
+const ownerWithPetRow = buildJsonRow<OwnerWithPet>({
+  owner: buildJsonObject(getTableColumns(owners)),
+  pet: `json(iif(pets.id is null, null, ${buildJsonObject(getTableColumns(pets))}))`,
+  weightKg: LATEST_WEIGHT_SQL,
+  nextVaccinationOn: `(
     select min(due_date) from reminders indexed by reminders_by_pet
     where reminders.pet_id = pets.id and status = 'active' and type = 'vaccination'
-  )`;
+  )`,
+});
+
+export function listOwnersWithPets(connection: Connection): Promise<OwnerWithPet[]> {
   return connection
-    .select({ owner: owners, pet: pets, weightKg: latestWeightColumn, nextVaccinationOn })
+    .select({ row: ownerWithPetRow })
     .from(owners)
     .leftJoin(pets, eq(pets.ownerId, owners.id))
     .orderBy(owners.sortKey, owners.searchText)
-    .limit(page.limit)
-    .offset(page.offset);
+    .then(unwrapRows);
 }
 
 export async function updateImportedLastVisit(

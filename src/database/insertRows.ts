@@ -18,7 +18,10 @@ export async function insertJsonRows(
   const columns = Object.values(getTableColumns(table)).map(({ name }) => sql.identifier(name));
   const values = paths.map((path) => sql`value ->> ${path}`);
   await connection.run(
-    sql`insert into ${table} (${sql.join(columns, sql`, `)}) select ${sql.join(values, sql`, `)} from json_each(${json})`,
+    sql`
+    with source as materialized (select jsonb(value) as value from json_each(${json}))
+    insert into ${table} (${sql.join(columns, sql`, `)})
+    select ${sql.join(values, sql`, `)} from source`,
   );
 }
 

@@ -10,6 +10,8 @@ export function migrateDatabase(database: Database): Promise<void> {
     await connection.run('pragma journal_mode = wal');
     // The phone holds the only copy, so a commit must survive a power loss.
     await connection.run('pragma synchronous = full');
+    // 32 MB instead of 2, filled only on demand. It keeps the indexes in memory during a restore.
+    await connection.run('pragma cache_size = -32000');
     // With foreign keys on, a migration that rebuilds a table deletes its child rows.
     await connection.run('pragma foreign_keys = off');
     // The migrator uses only the dialect and the session, which both database types have.

@@ -3,7 +3,7 @@ export interface Page {
   offset: number;
 }
 
-export const PAGE_ROW_COUNT = 40;
+export const PAGE_ROW_COUNT = 25;
 
 export const FIRST_ROW: Page = { limit: 1, offset: 0 };
 export const ALL_ROWS: Page = { limit: 2 ** 31 - 1, offset: 0 };

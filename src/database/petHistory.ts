@@ -1,18 +1,27 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/dates';
 import type { Appointment, CareRecord, Treatment } from '@/domain/entities';
+import { matchAnyValue } from './conditions';
 import type { Connection } from './createDatabase';
+import { buildJsonRow } from './jsonRow';
 import type { Page } from './paging';
 import { appointments, careRecords, weightMeasurements } from './schema';
 import { listTreatmentsById } from './treatments';
 
+type WeighedAppointment = Appointment & { weightKg: number | null };
+
 type HistoryRecord =
-  | { kind: 'appointment'; appointment: Appointment & { weightKg: number | null } }
+  | { kind: 'appointment'; appointment: WeighedAppointment }
   | { kind: 'care'; careRecord: CareRecord }
   | { kind: 'treatment'; treatment: Treatment };
 
 export type HistoryEntry = HistoryRecord & { id: string; date: LocalDate };
 export type HistoryKind = HistoryEntry['kind'];
+
+const appointmentRow = buildJsonRow<WeighedAppointment>({
+  ...getTableColumns(appointments),
+  weightKg: weightMeasurements.weightKg,
+});
 
 async function loadHistoryRecords(
   connection: Connection,
@@ -20,14 +29,17 @@ async function loadHistoryRecords(
 ): Promise<Map<string, HistoryRecord>> {
   const records = new Map<string, HistoryRecord>();
   const appointmentRows = await connection
-    .select({ ...getTableColumns(appointments), weightKg: weightMeasurements.weightKg })
+    .select({ appointment: appointmentRow })
     .from(appointments)
     .leftJoin(weightMeasurements, eq(weightMeasurements.appointmentId, appointments.id))
-    .where(inArray(appointments.id, ids));
-  for (const appointment of appointmentRows)
+    .where(matchAnyValue(appointments.id, ids));
+  for (const { appointment } of appointmentRows)
     records.set(appointment.id, { kind: 'appointment', appointment });
 
-  const careRows = await connection.select().from(careRecords).where(inArray(careRecords.id, ids));
+  const careRows = await connection
+    .select()
+    .from(careRecords)
+    .where(matchAnyValue(careRecords.id, ids));
   for (const careRecord of careRows) records.set(careRecord.id, { kind: 'care', careRecord });
 
   for (const treatment of await listTreatmentsById(connection, ids))

@@ -2,11 +2,12 @@ import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/dates';
 import type { Owner, Pet, PetDetail, PetSummary } from '@/domain/entities';
 import { buildSearchText, buildSortKey } from '@/domain/text';
-import type { Connection } from './createDatabase';
-import type { Page } from './paging';
-import { latestWeightColumn, petSummaryColumns } from './petSummary';
-import { owners, pets } from './schema';
 import { matchSearchTerms } from './conditions';
+import type { Connection } from './createDatabase';
+import { buildJsonRow, unwrapRows } from './jsonRow';
+import type { Page } from './paging';
+import { LATEST_WEIGHT_SQL, PET_SUMMARY_FIELDS } from './petSummary';
+import { owners, pets } from './schema';
 
 type PetRow = typeof pets.$inferSelect;
 type OwnerSearchFields = Pick<Owner, 'name' | 'phone'>;
@@ -21,6 +22,13 @@ export interface PetFilter {
 export interface PetListRow extends PetSummary {
   isInTreatment: boolean;
 }
+
+const petSummaryRow = buildJsonRow<PetSummary>(PET_SUMMARY_FIELDS);
+const petDetailRow = buildJsonRow<PetDetail>({
+  ...getTableColumns(pets),
+  ...PET_SUMMARY_FIELDS,
+  weightKg: LATEST_WEIGHT_SQL,
+});
 
 export function buildPetIndexColumns(
   pet: Pick<Pet, 'name' | 'microchip'>,
@@ -43,7 +51,7 @@ export function listPets(
       and date(start_date, duration_days || ' days') > ${filter.today}
   )`.mapWith(Boolean);
   return connection
-    .select({ ...petSummaryColumns, isInTreatment })
+    .select({ pet: petSummaryRow, isInTreatment })
     .from(pets)
     .innerJoin(owners, eq(owners.id, pets.ownerId))
     .where(
@@ -54,7 +62,8 @@ export function listPets(
     )
     .orderBy(pets.sortKey, pets.searchText)
     .limit(page.limit)
-    .offset(page.offset);
+    .offset(page.offset)
+    .then((rows) => rows.map((row) => ({ ...row.pet, isInTreatment: row.isInTreatment })));
 }
 
 export async function countPets(connection: Connection): Promise<number> {
@@ -62,13 +71,13 @@ export async function countPets(connection: Connection): Promise<number> {
 }
 
 export async function findPet(connection: Connection, petId: string): Promise<PetDetail | null> {
-  const pet = await connection
-    .select({ ...getTableColumns(pets), ...petSummaryColumns, weightKg: latestWeightColumn })
+  const result = await connection
+    .select({ pet: petDetailRow })
     .from(pets)
     .innerJoin(owners, eq(owners.id, pets.ownerId))
     .where(eq(pets.id, petId))
     .get();
-  return pet ?? null;
+  return result?.pet ?? null;
 }
 
 export async function insertPet(
@@ -107,13 +116,14 @@ export function listOwnerPets(
   page: Page,
 ): Promise<PetSummary[]> {
   return connection
-    .select(petSummaryColumns)
+    .select({ row: petSummaryRow })
     .from(pets)
     .innerJoin(owners, eq(owners.id, pets.ownerId))
     .where(eq(pets.ownerId, ownerId))
     .orderBy(pets.deceasedOn, pets.sortKey)
     .limit(page.limit)
-    .offset(page.offset);
+    .offset(page.offset)
+    .then(unwrapRows);
 }
 
 export async function updatePetDeceasedOn(

@@ -1,26 +1,13 @@
-import {
-  and,
-  count,
-  eq,
-  getTableColumns,
-  gt,
-  isNotNull,
-  isNull,
-  min,
-  not,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
 import type { ReminderWithPet } from '@/domain/entities';
 import { MAX_UNCOLLAPSED_ROW_COUNT } from '@/domain/reminders';
-import { matchAnyValue } from './conditions';
 import type { Connection } from './createDatabase';
+import { buildJsonObject, buildJsonRow } from './jsonRow';
 import type { Page } from './paging';
-import { petSummaryColumns } from './petSummary';
+import { PET_SUMMARY_FIELDS } from './petSummary';
 import { matchActiveReminders } from './reminders';
-import { owners, pets, reminders, treatmentMedications, treatments } from './schema';
+import { owners, pets, reminders } from './schema';
 
 export interface ReminderRow extends ReminderWithPet {
   diagnosis: string | null;
@@ -32,27 +19,30 @@ export interface SectionRow extends ReminderRow {
   collapsedCount: number | null;
 }
 
+const reminderRow = buildJsonRow<ReminderRow>({
+  ...getTableColumns(reminders),
+  pet: buildJsonObject(PET_SUMMARY_FIELDS),
+  diagnosis: '(select diagnosis from treatments where id = source_treatment_id)',
+  medicationDurationDays:
+    '(select duration_days from treatment_medications where id = source_medication_id)',
+});
+
 export function selectReminders(
   connection: Connection,
   condition: SQL | undefined,
   page: Page,
-): Promise<ReminderRow[]> {
+  collapsedCount = sql<number | null>`null`,
+): Promise<SectionRow[]> {
   return connection
-    .select({
-      ...getTableColumns(reminders),
-      pet: petSummaryColumns,
-      diagnosis: treatments.diagnosis,
-      medicationDurationDays: treatmentMedications.durationDays,
-    })
+    .select({ reminder: reminderRow, collapsedCount })
     .from(reminders)
     .innerJoin(pets, eq(pets.id, reminders.petId))
     .innerJoin(owners, eq(owners.id, pets.ownerId))
-    .leftJoin(treatments, eq(treatments.id, reminders.sourceTreatmentId))
-    .leftJoin(treatmentMedications, eq(treatmentMedications.id, reminders.sourceMedicationId))
     .where(condition)
     .orderBy(reminders.dueDate)
     .limit(page.limit)
-    .offset(page.offset);
+    .offset(page.offset)
+    .then((rows) => rows.map((row) => ({ ...row.reminder, collapsedCount: row.collapsedCount })));
 }
 
 /** The active reminders due in `range`, with each long treatment collapsed into one row. */
@@ -62,40 +52,22 @@ export async function listSectionRows(
   petId: string | undefined,
   page: Page,
 ): Promise<SectionRow[]> {
-  const isInSection = matchActiveReminders(range, petId);
-  // Beside `min`, SQLite reads a bare column from the row that holds the minimum.
-  const groups = await connection
-    .select({
-      treatmentId: reminders.sourceTreatmentId,
-      rowCount: count(),
-      firstDueDate: min(reminders.dueDate),
-      firstRowId: sql<number>`rowid`,
-    })
-    .from(reminders)
-    .where(and(isInSection, isNotNull(reminders.sourceTreatmentId)))
-    .groupBy(reminders.sourceTreatmentId)
-    .having(gt(count(), MAX_UNCOLLAPSED_ROW_COUNT));
+  // SQLite evaluates these only until the page is full, so the cost does not grow with the section.
+  const siblings = sql`
+    from reminders as sibling indexed by reminders_by_treatment
+    where sibling.source_treatment_id = reminders.source_treatment_id and sibling.status = 'active'
+      and sibling.due_date >= ${range.start} and sibling.due_date < ${range.end}`;
+  const isShort = sql`(select 1 ${siblings} limit 1 offset ${MAX_UNCOLLAPSED_ROW_COUNT}) is null`;
+  const isFirst = sql`reminders.rowid = (select sibling.rowid ${siblings} order by sibling.due_date limit 1)`;
+  const isListed = sql`(reminders.source_treatment_id is null or ${isShort} or ${isFirst})`;
+  const collapsedCount = sql<number | null>`iif(${isShort}, null, (select count(*) ${siblings}))`;
 
-  const isListed = or(
-    isNull(reminders.sourceTreatmentId),
-    not(
-      matchAnyValue(
-        reminders.sourceTreatmentId,
-        groups.map((group) => group.treatmentId),
-      ),
-    ),
-    matchAnyValue(
-      sql`reminders.rowid`,
-      groups.map((group) => group.firstRowId),
-    ),
+  return selectReminders(
+    connection,
+    and(matchActiveReminders(range, petId), isListed),
+    page,
+    collapsedCount,
   );
-  const rows = await selectReminders(connection, and(isInSection, isListed), page);
-
-  const collapsedCounts = new Map(groups.map((group) => [group.treatmentId, group.rowCount]));
-  return rows.map((row) => ({
-    ...row,
-    collapsedCount: collapsedCounts.get(row.sourceTreatmentId) ?? null,
-  }));
 }
 
 export function listCollapsedRows(

@@ -1,7 +1,7 @@
-import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import type { DateRange, LocalDate } from '@/domain/dates';
 import type { Reminder, ReminderType } from '@/domain/entities';
-import { matchDateRange, matchLivingPet } from './conditions';
+import { matchAnyValue, matchDateRange, matchLivingPet } from './conditions';
 import type { Connection } from './createDatabase';
 import { insertRows } from './insertRows';
 import { reminders } from './schema';
@@ -35,7 +35,16 @@ export async function countActiveReminders(
   range: DateRange,
   petId?: string,
 ): Promise<number> {
-  return connection.$count(reminders, matchActiveReminders(range, petId));
+  if (petId) return connection.$count(reminders, matchActiveReminders(range, petId));
+
+  // Subtracting the deceased pets' few reminders is faster than testing the pet of every row.
+  const isDue = sql`status = 'active' and ${matchDateRange(reminders.dueDate, range)}`;
+  const [reminderCount] = await connection.get<[number]>(sql`
+    select (select count(*) from reminders where ${isDue}) - (
+      select count(*) from pets cross join reminders on pet_id = pets.id
+      where deceased_on is not null and ${isDue}
+    )`);
+  return reminderCount;
 }
 
 export async function countRemindersByDate(
@@ -122,12 +131,12 @@ export async function reactivateReminders(
   await connection
     .update(reminders)
     .set({ status: 'active', completedAt: null })
-    .where(inArray(reminders.id, reminderIds));
+    .where(matchAnyValue(reminders.id, reminderIds));
 }
 
 export async function deleteReminders(
   connection: Connection,
   reminderIds: string[],
 ): Promise<void> {
-  await connection.delete(reminders).where(inArray(reminders.id, reminderIds));
+  await connection.delete(reminders).where(matchAnyValue(reminders.id, reminderIds));
 }

@@ -1,5 +1,6 @@
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { Treatment } from '@/domain/entities';
+import { matchAnyValue } from './conditions';
 import type { Connection } from './createDatabase';
 import { treatmentMedications, treatments } from './schema';
 
@@ -10,11 +11,11 @@ export async function listTreatmentsById(
   const rows = await connection
     .select()
     .from(treatments)
-    .where(inArray(treatments.id, treatmentIds));
+    .where(matchAnyValue(treatments.id, treatmentIds));
   const medications = await connection
     .select()
     .from(treatmentMedications)
-    .where(inArray(treatmentMedications.treatmentId, treatmentIds))
+    .where(matchAnyValue(treatmentMedications.treatmentId, treatmentIds))
     .orderBy(treatmentMedications.position);
   return rows.map((row) => ({
     ...row,

@@ -6,7 +6,7 @@ import type { Connection } from './createDatabase';
 import { listActiveRemindersOfType } from './reminders';
 import { careRecords } from './schema';
 
-export type VaccinationStatus = 'overdue' | 'due' | 'upToDate' | 'unknown';
+type VaccinationStatus = 'overdue' | 'due' | 'upToDate' | 'unknown';
 
 export interface VaccinationSummary {
   status: VaccinationStatus;

@@ -1,6 +1,6 @@
 export type PhotoOrigin = 'camera' | 'library';
 
-export type PhotoResult =
+type PhotoResult =
   { status: 'picked'; jpegBase64: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export const PHOTO_SIZE_PX = 256;

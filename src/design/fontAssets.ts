@@ -1,6 +1,6 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import Inter_400Regular from '@assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '@assets/fonts/Inter_600SemiBold.ttf';
+import Montserrat_700Bold from '@assets/fonts/Montserrat_700Bold.ttf';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 

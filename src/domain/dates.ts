@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -13,8 +11,10 @@ export type LocalTime = string;
 /** A wall-clock date and time with no time zone, `YYYY-MM-DDTHH:mm`. */
 export type LocalDateTime = string;
 
+export const LOCAL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 export const MINUTE_MS = 60_000;
 export const DAYS_PER_WEEK = 7;
+const MINUTES_PER_DAY = 1440;
 
 export function toLocalDate(date: Date): LocalDate {
   return lightFormat(date, 'yyyy-MM-dd');
@@ -46,7 +46,7 @@ export function toHourTime(hour: number): LocalTime {
 }
 
 export function addDaysToLocalDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseLocalDate(date), dayCount));
+  return getDatePart(addMinutesToLocalDateTime(`${date}T00:00`, dayCount * MINUTES_PER_DAY));
 }
 
 export function addMonthsToLocalDate(date: LocalDate, monthCount: number): LocalDate {
@@ -59,7 +59,7 @@ export function getMonthStart(date: LocalDate): LocalDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  return countMinutesBetween(`${startDate}T00:00`, `${endDate}T00:00`) / MINUTES_PER_DAY;
 }
 
 /** Counts complete months only. */

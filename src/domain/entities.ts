@@ -167,7 +167,7 @@ export interface Medication {
   durationDays: number;
 }
 
-export interface TreatmentMedication extends Medication {
+interface TreatmentMedication extends Medication {
   id: string;
 }
 

@@ -20,6 +20,9 @@ const RETIRED_PREFIXES: Record<string, RegExp> = {
   '56': /^0(?=\d{9}$)/,
 };
 
+/** A number with both the 9 and the 15. The parser turns the 15 into the 9. */
+const ARGENTINE_DOUBLE_PREFIX = /^\+549(?=\d{12}$)/;
+
 /** What people write between two numbers: punctuation, a spaced dash or a word. */
 const NUMBER_SEPARATOR = /[/,;|\n]|\s-\s|[a-záéíóú]+/i;
 
@@ -28,7 +31,10 @@ function countDigits(text: string): number {
 }
 
 function parseNumber(text: string, region: Region): PhoneNumber | undefined {
-  const dialedText = text.replace(/[^\d+]/g, '').replace(/^00/, '+');
+  const dialedText = text
+    .replace(/[^\d+]/g, '')
+    .replace(/^00/, '+')
+    .replace(ARGENTINE_DOUBLE_PREFIX, '+54');
   const phoneNumber = parsePhoneNumberFromString(dialedText, region);
   if (!phoneNumber) return undefined;
 
@@ -58,6 +64,15 @@ function normalizeSingleNumber(text: string, region: Region): NormalizedPhoneNum
   return phoneNumber && hasAcceptedLength ? { e164: phoneNumber.number, isValid: false } : null;
 }
 
+/** For two numbers with only a space between them. */
+function findLeadingNumber(text: string, region: Region): NormalizedPhoneNumber | null {
+  const digitGroups = text.trim().split(/\s+/, MAX_DIGIT_COUNT);
+  const candidates = digitGroups.map((_, index) =>
+    normalizeSingleNumber(digitGroups.slice(0, index + 1).join(''), region),
+  );
+  return candidates.find((candidate) => candidate?.isValid) ?? null;
+}
+
 /** Of several numbers in `input`, the first counts. Returns null when there is no usable number. */
 export function normalizePhoneNumber(input: string, region: Region): NormalizedPhoneNumber | null {
   const firstPart = input.split(NUMBER_SEPARATOR).find((part) => countDigits(part) > 0) ?? '';
@@ -66,7 +81,8 @@ export function normalizePhoneNumber(input: string, region: Region): NormalizedP
 
   // The separator can also stand inside one number, as in `0351/15 234-5678`.
   const wholeNumber = normalizeSingleNumber(input, region);
-  return wholeNumber?.isValid ? wholeNumber : (firstNumber ?? wholeNumber);
+  if (wholeNumber?.isValid) return wholeNumber;
+  return firstNumber ?? wholeNumber ?? findLeadingNumber(firstPart, region);
 }
 
 /** National format for a valid number of `region`, international format for any other. */

@@ -14,12 +14,14 @@ import { capitalizeText } from '@/domain/text';
 import { formatDate, formatTimeSpan } from './dateFormats';
 import { t } from './index';
 import { joinDetails, joinWithAnd } from './listFormats';
+import { translation } from './translation';
 
 type CountedNoun =
   'owners' | 'pets' | 'appointments' | 'careRecords' | 'treatments' | 'reminders' | 'weights';
 
 export function getCareName(name: Service | ReminderType): string {
-  return t(`care.names.${name}`);
+  // Read directly: an export asks for 100,000 of these, and `t` is slow without a JIT.
+  return translation.care.names[name];
 }
 
 /** "10:30–11:00" */

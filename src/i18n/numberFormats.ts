@@ -5,7 +5,7 @@ import { t } from './index';
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_YEAR = 365;
 
-export function formatDecimal(value: number, region: Region): string {
+function formatDecimal(value: number, region: Region): string {
   return String(Number(value.toFixed(3))).replace('.', REGION_FORMATS[region].decimalMark);
 }
 

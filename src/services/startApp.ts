@@ -9,7 +9,7 @@ export async function startApp(dependencies: ServiceDependencies): Promise<void>
   const { database, systemSettings } = dependencies;
   await migrateDatabase(database);
   const region = resolveRegion(systemSettings.getRegionCode());
-  const isNewDatabase = await database.runTransaction((connection) =>
+  const isNewDatabase = await database.runQuery((connection) =>
     insertDefaultSettings(connection, region),
   );
   await loadEntitlement(dependencies, { isNewDatabase });

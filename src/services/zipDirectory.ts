@@ -4,14 +4,18 @@ export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] ?? 0xff) < 0x09;
 }
 
-/** The unpacked size that the zip's directory declares, which jszip does not expose. Inflates nothing. */
-export function getDeclaredByteCount(bytes: Uint8Array): number {
-  let byteCount = 0;
+/** What the zip's directory declares, which jszip does not expose. Inflates nothing. */
+export function readZipDirectory(bytes: Uint8Array): {
+  unpackedByteCount: number;
+  isCompressed: boolean;
+} {
+  const directory = { unpackedByteCount: 0, isCompressed: false };
   unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
+    filter: ({ originalSize, size, compression }) => {
+      directory.unpackedByteCount += Math.max(originalSize, size);
+      directory.isCompressed ||= compression !== 0;
       return false;
     },
   });
-  return byteCount;
+  return directory;
 }

@@ -1,10 +1,10 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { APPOINTMENT_MINUTES_RANGE } from '@/config/inputLimits';
-import { joinDateAndTime } from '@/domain/dates';
+import { joinDateAndTime, LOCAL_TIME_PATTERN } from '@/domain/dates';
 import { t } from '@/i18n';
 import { buildIntegerSchema, dateSchema, notesSchema, petIdSchema, servicesSchema } from './fields';
 
-export const timeSchema = z.iso.time({ precision: -1, error: t('validation.time') });
+export const timeSchema = z.string().regex(LOCAL_TIME_PATTERN, t('validation.time'));
 export const durationMinSchema = buildIntegerSchema(APPOINTMENT_MINUTES_RANGE);
 
 export const appointmentSchema = z

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { MAX_SYMPTOMS_LENGTH } from '@/config/inputLimits';
 import { SPECIES } from '@/domain/entities';
 import { parseDecimal } from '@/domain/numbers';

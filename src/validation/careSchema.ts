@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { LocalDate } from '@/domain/dates';
 import { CARE_TYPES, type CareType } from '@/domain/entities';
 import { t } from '@/i18n';
@@ -9,6 +9,7 @@ import {
   intervalDaysSchema,
   optionalNameSchema,
   petIdSchema,
+  type FormSchema,
 } from './fields';
 
 type CareValues = Record<
@@ -16,7 +17,7 @@ type CareValues = Record<
   string
 > & { type: CareType };
 
-export function buildCareSchema(today: LocalDate): z.ZodType<CareInput, CareValues> {
+export function buildCareSchema(today: LocalDate): FormSchema<CareInput, CareValues> {
   return z.object({
     petId: petIdSchema,
     type: z.enum(CARE_TYPES),

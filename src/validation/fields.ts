@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import {
   INTERVAL_DAYS_RANGE,
   MAX_NAME_LENGTH,
@@ -11,8 +11,10 @@ import { SERVICES } from '@/domain/entities';
 import { parseDecimal, parsePrice, toValidWeight } from '@/domain/numbers';
 import { t } from '@/i18n';
 
+export type FormSchema<Output, Values> = z.ZodType<Output, z.ZodTypeDef, Values>;
+
 /** Validates the text of an input and converts it to the value that is stored. */
-type TextSchema<Output> = z.ZodType<Output, string>;
+type TextSchema<Output> = FormSchema<Output, string>;
 
 export function buildTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, t('validation.tooLong', { maxLength }));
@@ -55,7 +57,8 @@ export const intervalDaysSchema = buildIntegerSchema(INTERVAL_DAYS_RANGE);
 export const petIdSchema = z.string().min(1, t('validation.pet'));
 export const servicesSchema = z.array(z.enum(SERVICES)).min(1, t('validation.services'));
 
-export const dateSchema = z.iso
+export const dateSchema = z
+  .string()
   .date(t('validation.date'))
   .refine((date) => date >= MIN_DATE, t('validation.dateTooEarly'));
 

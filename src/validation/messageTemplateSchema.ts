@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { MAX_MESSAGE_LENGTH } from '@/config/inputLimits';
 import { t } from '@/i18n';
 import { buildTextSchema } from './fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { MIN_DATE } from '@/config/inputLimits';
 import { AGE_UNITS, calculateAge, estimateBirthDate } from '@/domain/ages';
 import type { LocalDate } from '@/domain/dates';
@@ -12,6 +12,7 @@ import {
   notesSchema,
   optionalNameSchema,
   optionalWeightSchema,
+  type FormSchema,
 } from './fields';
 
 type Birth = Pick<Pet, 'birthDate' | 'isBirthDateEstimated'>;
@@ -56,7 +57,7 @@ function resolveEstimatedBirthDate(
   return birthDate >= MIN_DATE ? birthDate : null;
 }
 
-function buildBirthSchema(today: LocalDate): z.ZodType<Birth, BirthValues> {
+function buildBirthSchema(today: LocalDate): FormSchema<Birth, BirthValues> {
   return birthValuesSchema.transform((values, context): Birth => {
     const { isEstimated, date, ageCount } = values;
     if ((isEstimated ? ageCount : date) === '')
@@ -74,7 +75,7 @@ function buildBirthSchema(today: LocalDate): z.ZodType<Birth, BirthValues> {
   });
 }
 
-export function buildPetSchema(today: LocalDate): z.ZodType<PetInput, PetValues> {
+export function buildPetSchema(today: LocalDate): FormSchema<PetInput, PetValues> {
   return petFieldsSchema
     .extend({ birth: buildBirthSchema(today) })
     .transform(({ birth, ...fields }) => ({ ...fields, ...birth }));

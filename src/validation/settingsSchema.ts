@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { INACTIVE_DAYS_RANGE, MAX_NAME_LENGTH } from '@/config/inputLimits';
 import { t } from '@/i18n';
 import { timeSchema } from './appointmentSchema';
@@ -17,7 +17,7 @@ export const practiceSchema = z
   })
   .refine(({ openingTime, closingTime }) => openingTime < closingTime, {
     path: ['closingTime'],
-    error: t('validation.closingTime'),
+    message: t('validation.closingTime'),
   });
 
 export const inactiveDaysSchema = z.object({

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { DURATION_DAYS_RANGE, FREQUENCY_HOURS_RANGE } from '@/config/inputLimits';
 import type { Medication } from '@/domain/entities';
 import { t } from '@/i18n';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { t } from '@/i18n';
 import {
   intervalDaysSchema,
@@ -18,7 +18,7 @@ const visitCareSchema = z
   // Without a title no record is written, so a lot would be dropped silently.
   .refine(({ title, lotNumber }) => title !== null || lotNumber === null, {
     path: ['title'],
-    error: t('validation.careTitle'),
+    message: t('validation.careTitle'),
   });
 
 export const visitSchema = z.object({

@@ -1,16 +1,16 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { LocalDate } from '@/domain/dates';
 import type { WeightMeasurement } from '@/domain/entities';
 import { t } from '@/i18n';
-import { buildPastDateSchema, optionalWeightSchema } from './fields';
+import { buildPastDateSchema, optionalWeightSchema, type FormSchema } from './fields';
 
 type WeightFieldName = 'weightKg' | 'measuredOn';
 
 export function buildWeightSchema(
   today: LocalDate,
-): z.ZodType<Pick<WeightMeasurement, WeightFieldName>, Record<WeightFieldName, string>> {
+): FormSchema<Pick<WeightMeasurement, WeightFieldName>, Record<WeightFieldName, string>> {
   return z.object({
-    weightKg: optionalWeightSchema.pipe(z.number(t('validation.weight'))),
+    weightKg: optionalWeightSchema.pipe(z.number({ message: t('validation.weight') })),
     measuredOn: buildPastDateSchema(today),
   });
 }

@@ -41,11 +41,12 @@ export function AppointmentCard({ appointment }: AppointmentCardProps): ReactEle
       label={label}
       onPress={() => router.navigate(`/appointments/${id}`)}
       style={styles.card}
+      contentStyle={styles.content}
     >
       <Row align="flex-start">
         <PetAvatar pet={pet} size={42} />
         <Column fill>
-          <Row wrap gap="none" justify="space-between">
+          <Row wrap lineGap="none" justify="space-between">
             <AppText
               variant="rowTitle"
               numberOfLines={2}
@@ -60,7 +61,7 @@ export function AppointmentCard({ appointment }: AppointmentCardProps): ReactEle
               </AppText>
             </Row>
           </Row>
-          <Row wrap gap="none" justify="space-between">
+          <Row wrap lineGap="none" justify="space-between">
             <AppText variant="caption" numberOfLines={1}>
               {pet.ownerName}
             </AppText>
@@ -86,6 +87,7 @@ export function AppointmentCard({ appointment }: AppointmentCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spaceTokens.sm, padding: spaceTokens.md, backgroundColor: colorTokens.surface },
+  card: { backgroundColor: colorTokens.surface },
+  content: { gap: spaceTokens.sm, padding: spaceTokens.md },
   cancelled: { color: colorTokens.neutral, textDecorationLine: 'line-through' },
 });

@@ -22,10 +22,10 @@ export function SwipeAction({
   return (
     <GestureButton
       label={label}
-      enabled={!isDisabled}
-      accessibilityState={{ disabled: isDisabled }}
+      isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.action, { backgroundColor: colorTokens[isDisabled ? 'neutral' : tone] }]}
+      style={{ backgroundColor: colorTokens[isDisabled ? 'neutral' : tone] }}
+      contentStyle={styles.action}
     >
       <Icon name={icon} size={24} color="surface" />
       <AppText variant="tab" color="surface" maxFontSizeMultiplier={1} isCentered>

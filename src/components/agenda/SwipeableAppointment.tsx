@@ -5,6 +5,7 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { cardStyles } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
 import { radiusTokens } from '@/design/tokens';
 import type { AppointmentOutcome } from '@/domain/appointments';
 import type { AppointmentWithPet } from '@/domain/entities';
@@ -61,17 +62,21 @@ export function SwipeableAppointment({
           },
         ];
 
-  function renderActions(): ReactElement[] {
-    return actions.map((action) => (
-      <SwipeAction
-        key={action.icon}
-        {...action}
-        onPress={() => {
-          swipeableRef.current?.close();
-          action.onPress();
-        }}
-      />
-    ));
+  function renderActions(): ReactElement {
+    return (
+      <Row gap="none" align="stretch">
+        {actions.map((action) => (
+          <SwipeAction
+            key={action.icon}
+            {...action}
+            onPress={() => {
+              swipeableRef.current?.close();
+              action.onPress();
+            }}
+          />
+        ))}
+      </Row>
+    );
   }
 
   return (

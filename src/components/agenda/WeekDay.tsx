@@ -30,10 +30,9 @@ export function WeekDay({
 
   return (
     <GestureButton
-      role="radio"
       label={`${formatLongDate(date)}, ${t('counts.appointments', { count: appointmentCount })}`}
-      aria-checked={isSelected}
-      accessibilityState={{ checked: isSelected }}
+      isChecked={isSelected}
+      contentStyle={styles.content}
       onPress={onPress}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
     >
@@ -64,7 +63,8 @@ export function WeekDay({
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radiusTokens.button },
+  day: { flex: 1, borderRadius: radiusTokens.button },
+  content: { alignItems: 'center', paddingVertical: 6 },
   today: { backgroundColor: colorTokens.primarySoft },
   selected: { backgroundColor: colorTokens.primary },
   dot: { width: 5, height: 5, marginTop: 2, borderRadius: radiusTokens.pill },

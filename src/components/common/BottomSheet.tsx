@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colorTokens, radiusTokens, spaceTokens } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { dismissKeyboardAndToast } from './dismissKeyboardAndToast';
 import { goBack } from './goBack';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
@@ -46,7 +47,7 @@ export function BottomSheet({
   const isScreenFocused = useIsFocused();
   const enterDurationMs = useReducedMotion() ? 1 : ENTER_DURATION_MS;
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(dismissKeyboardAndToast, []);
 
   return (
     <Portal>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radiusTokens, spaceTokens } from '@/design/tokens';
+import { radiusTokens, sizeTokens, spaceTokens } from '@/design/tokens';
 import { AppText } from './AppText';
 import { selectionStyles } from './selectionStyles';
 import { Touchable } from './Touchable';
@@ -37,8 +37,8 @@ export function ChoiceChip({ label, onPress, isSelected, testID }: ChoiceChipPro
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
-    minWidth: 48,
-    paddingHorizontal: 14,
+    minWidth: sizeTokens.touchTarget,
+    paddingHorizontal: spaceTokens.md,
     paddingVertical: spaceTokens.xs,
     borderRadius: radiusTokens.sheet,
   },

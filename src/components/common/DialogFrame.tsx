@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colorTokens, radiusTokens, spaceTokens } from '@/design/tokens';
 import { AppText } from './AppText';
+import { dismissKeyboardAndToast } from './dismissKeyboardAndToast';
 
 interface DialogFrameProps {
   title: string;
@@ -22,7 +23,7 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const { t } = useTranslation();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(dismissKeyboardAndToast, []);
 
   return (
     <Portal>

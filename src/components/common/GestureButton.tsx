@@ -1,25 +1,43 @@
-import type { ReactElement } from 'react';
-import { RectButton, type RectButtonProps } from 'react-native-gesture-handler';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RectButton } from 'react-native-gesture-handler';
 
-interface GestureButtonProps extends Omit<RectButtonProps, 'onPress'> {
+interface GestureButtonProps {
   label: string;
+  /** Set for one option of a group. */
+  isChecked?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
+  /** Holds the background, which the press feedback is drawn over. */
+  style: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 /** For use inside a swipeable area, where a swipe would also press a `Touchable`. */
 export function GestureButton({
   label,
-  role = 'button',
+  isChecked,
+  isDisabled,
   onPress,
-  ...buttonProps
+  style,
+  contentStyle,
+  children,
 }: GestureButtonProps): ReactElement {
   return (
-    <RectButton
-      {...buttonProps}
-      accessible
-      role={role}
-      accessibilityLabel={label}
-      onPress={() => onPress()}
-    />
+    <RectButton enabled={!isDisabled} onPress={() => onPress()} style={style}>
+      <View
+        accessible
+        role={isChecked === undefined ? 'button' : 'radio'}
+        aria-label={label}
+        aria-checked={isChecked}
+        aria-disabled={isDisabled}
+        style={[styles.content, contentStyle]}
+      >
+        {children}
+      </View>
+    </RectButton>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

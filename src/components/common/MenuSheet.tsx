@@ -4,7 +4,7 @@ import type { Appearance } from '@/design/icons';
 import { BottomSheet } from './BottomSheet';
 import { MenuRow } from './MenuRow';
 
-export interface MenuItem extends Appearance {
+interface MenuItem extends Appearance {
   label: string;
   caption?: string;
   onPress: () => void;

@@ -4,6 +4,8 @@ import { spaceTokens, type SpaceName } from '@/design/tokens';
 
 interface RowProps extends ViewProps {
   gap?: SpaceName;
+  /** Between wrapped lines. Defaults to `gap`. */
+  lineGap?: SpaceName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Moves children that do not fit to a new line. */
@@ -12,13 +14,19 @@ interface RowProps extends ViewProps {
 
 export function Row({
   gap = 'sm',
+  lineGap = gap,
   align = 'center',
   justify,
   wrap,
   style,
   ...viewProps
 }: RowProps): ReactElement {
-  const layout = { gap: spaceTokens[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    columnGap: spaceTokens[gap],
+    rowGap: spaceTokens[lineGap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...viewProps} style={[styles.row, layout, wrap && styles.wrap, style]} />;
 }
 

@@ -17,7 +17,8 @@ export function ToastMessage({ message, isError, actions = [] }: ToastMessagePro
   return (
     <Row
       wrap
-      gap="none"
+      gap="md"
+      lineGap="none"
       role="alert"
       aria-live="polite"
       style={styles.toast}
@@ -31,7 +32,7 @@ export function ToastMessage({ message, isError, actions = [] }: ToastMessagePro
         />
         <AppText color="surface">{message}</AppText>
       </Row>
-      <Row wrap gap="none" justify="flex-end" style={styles.actions}>
+      <Row wrap gap="lg" lineGap="none" justify="flex-end" style={styles.actions}>
         {actions.map(({ label, onPress }) => (
           <LinkButton
             key={label}
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     boxShadow: shadowTokens.raised,
   },
   message: { flexShrink: 1, paddingVertical: spaceTokens.md },
-  actions: { flexGrow: 1, flexShrink: 1, columnGap: spaceTokens.lg },
+  actions: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

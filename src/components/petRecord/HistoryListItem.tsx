@@ -36,10 +36,11 @@ export function HistoryListItem({ entry, isLast }: HistoryListItemProps): ReactE
       </Column>
       <Touchable
         label={[title, date, caption].join(', ')}
+        testID="history.entry"
         onPress={() => router.navigate(route)}
         style={[cardStyles.surface, styles.card]}
       >
-        <Row wrap gap="none" justify="space-between" style={styles.heading}>
+        <Row wrap lineGap="none" justify="space-between">
           <AppText variant="emphasis">{title}</AppText>
           <AppText variant="caption">{date}</AppText>
         </Row>
@@ -55,5 +56,4 @@ const styles = StyleSheet.create({
   rail: { paddingTop: spaceTokens.md },
   line: { flex: 1, width: 2, backgroundColor: colorTokens.divider },
   card: { flex: 1, gap: 2, marginBottom: 10, paddingHorizontal: 14, paddingVertical: 11 },
-  heading: { columnGap: spaceTokens.sm },
 });

@@ -51,7 +51,7 @@ export function PetMenuButton({ pet }: PetMenuButtonProps): ReactElement {
               : {
                   label: t('petRecord.deceased.mark'),
                   caption: t('petRecord.deceased.caption'),
-                  icon: 'flower-outline',
+                  icon: 'heart-outline',
                   tone: 'neutral',
                   onPress: () => setOverlay('deceased'),
                 },

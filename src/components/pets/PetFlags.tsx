@@ -15,7 +15,7 @@ export function PetFlags({ pet }: PetFlagsProps): ReactElement {
       {!!pet.deceasedOn && (
         <Pill
           tone="neutral"
-          icon="flower-outline"
+          icon="heart-outline"
           label={t(pet.sex === 'f' ? 'pets.deceasedFemale' : 'pets.deceased')}
         />
       )}

@@ -34,6 +34,7 @@ export function PetListItem({
     <Touchable
       label={joinDetails([pet.name, details, pet.ownerName, pet.warningNote])}
       onPress={onPress}
+      testID={`pets.row.${pet.id}`}
       style={listRowStyles.row}
     >
       <PetAvatar pet={pet} size={54} />

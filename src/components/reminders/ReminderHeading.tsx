@@ -16,13 +16,17 @@ interface ReminderHeadingProps {
 
 export function ReminderHeading({ section, petId, isFirst }: ReminderHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { data: reminderCount } = useReminderCountQuery(section, petId);
+  const counts = {
+    overdue: useReminderCountQuery('overdue', petId).data,
+    today: useReminderCountQuery('today', petId).data,
+    upcoming: undefined,
+  };
   const isOverdue = section === 'overdue';
 
   return (
     <View style={!isFirst && styles.spaced}>
       <SectionHeading
-        title={appendCount(t(`reminders.sections.${section}`), reminderCount)}
+        title={appendCount(t(`reminders.sections.${section}`), counts[section])}
         color={isOverdue ? 'danger' : undefined}
         action={
           isOverdue && !petId

@@ -97,7 +97,6 @@ export function TreatmentDetail({ overview }: TreatmentDetailProps): ReactElemen
         />
         <ActionButton
           variant="soft"
-          tone="accent"
           icon="bookmark-outline"
           label={t('templates.saveFromTreatment')}
           onPress={() => router.navigate(`/treatments/${id}/template`)}

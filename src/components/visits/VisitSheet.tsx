@@ -98,7 +98,7 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
           autoFocus={notes === null}
         />
       )}
-      <Row wrap gap="none" style={styles.links}>
+      <Row wrap gap="lg" lineGap="none" style={styles.links}>
         {!notesField.isOpen && (
           <LinkButton icon="add" label={t('common.notes')} onPress={notesField.open} />
         )}
@@ -119,5 +119,5 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
 
 const styles = StyleSheet.create({
   dose: { gap: spaceTokens.md, padding: spaceTokens.md },
-  links: { columnGap: spaceTokens.lg, marginVertical: -spaceTokens.sm },
+  links: { marginVertical: -spaceTokens.sm },
 });

@@ -52,11 +52,11 @@ CREATE TABLE `care_records` (
 	FOREIGN KEY (`appointment_id`) REFERENCES `appointments`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `care_records_identity` ON `care_records` (`pet_id`,`performed_on`,`type`,`title_key`);--> statement-breakpoint
+CREATE UNIQUE INDEX `care_records_identity` ON `care_records` (`pet_id`,`type`,`title_key`,`performed_on`);--> statement-breakpoint
 CREATE INDEX `care_records_by_type` ON `care_records` (`type`,`performed_on`);--> statement-breakpoint
-CREATE INDEX `care_records_by_title` ON `care_records` (`type`,`title_key`,`performed_on`);--> statement-breakpoint
+CREATE INDEX `care_records_with_lot` ON `care_records` (`type`,`title_key`,`performed_on`) WHERE lot_number is not null;--> statement-breakpoint
 CREATE INDEX `care_records_by_reminder` ON `care_records` (`reminder_id`);--> statement-breakpoint
-CREATE INDEX `care_records_by_appointment` ON `care_records` (`appointment_id`);--> statement-breakpoint
+CREATE INDEX `care_records_by_appointment` ON `care_records` (`appointment_id`,`type`,`performed_on`);--> statement-breakpoint
 CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`pet_id` text NOT NULL,
@@ -76,11 +76,10 @@ CREATE TABLE `reminders` (
 	FOREIGN KEY (`source_medication_id`) REFERENCES `treatment_medications`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `reminders_by_due_date` ON `reminders` (`status`,`due_date`,`pet_id`);--> statement-breakpoint
+CREATE INDEX `reminders_by_due_date` ON `reminders` (`status`,`due_date`,`pet_id`,`is_rest_day`,`source_medication_id`,`message_sent_at`);--> statement-breakpoint
 CREATE INDEX `reminders_by_pet` ON `reminders` (`pet_id`,`status`,`due_date`);--> statement-breakpoint
-CREATE INDEX `reminders_by_treatment` ON `reminders` (`source_treatment_id`);--> statement-breakpoint
-CREATE INDEX `reminders_by_status_and_treatment` ON `reminders` (`status`,`source_treatment_id`,`due_date`);--> statement-breakpoint
-CREATE INDEX `reminders_by_medication` ON `reminders` (`source_medication_id`);--> statement-breakpoint
+CREATE INDEX `reminders_by_treatment` ON `reminders` (`source_treatment_id`,`status`,`due_date`);--> statement-breakpoint
+CREATE INDEX `reminders_by_medication` ON `reminders` (`source_medication_id`,`status`,`due_date`,`is_rest_day`);--> statement-breakpoint
 CREATE TABLE `owners` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { CARE_TYPES, REMINDER_STATUSES, REMINDER_TYPES } from '@/domain/entities';
 import { appointments } from './appointments';
@@ -26,15 +27,23 @@ export const reminders = sqliteTable(
     messageSentAt: text('message_sent_at'),
   },
   (table) => [
-    index('reminders_by_due_date').on(table.status, table.dueDate, table.petId),
-    index('reminders_by_pet').on(table.petId, table.status, table.dueDate),
-    index('reminders_by_treatment').on(table.sourceTreatmentId),
-    index('reminders_by_status_and_treatment').on(
+    // The trailing columns let the counts and the send progress read only the index.
+    index('reminders_by_due_date').on(
       table.status,
-      table.sourceTreatmentId,
       table.dueDate,
+      table.petId,
+      table.isRestDay,
+      table.sourceMedicationId,
+      table.messageSentAt,
     ),
-    index('reminders_by_medication').on(table.sourceMedicationId),
+    index('reminders_by_pet').on(table.petId, table.status, table.dueDate),
+    index('reminders_by_treatment').on(table.sourceTreatmentId, table.status, table.dueDate),
+    index('reminders_by_medication').on(
+      table.sourceMedicationId,
+      table.status,
+      table.dueDate,
+      table.isRestDay,
+    ),
   ],
 );
 
@@ -60,13 +69,15 @@ export const careRecords = sqliteTable(
   (table) => [
     uniqueIndex('care_records_identity').on(
       table.petId,
-      table.performedOn,
       table.type,
       table.titleKey,
+      table.performedOn,
     ),
     index('care_records_by_type').on(table.type, table.performedOn),
-    index('care_records_by_title').on(table.type, table.titleKey, table.performedOn),
+    index('care_records_with_lot')
+      .on(table.type, table.titleKey, table.performedOn)
+      .where(sql`lot_number is not null`),
     index('care_records_by_reminder').on(table.reminderId),
-    index('care_records_by_appointment').on(table.appointmentId),
+    index('care_records_by_appointment').on(table.appointmentId, table.type, table.performedOn),
   ],
 );

@@ -62,8 +62,8 @@ function splitDateParts(text: string, order: DateOrder): DateParts | null {
   const isYearFirst = first.length === 4;
   // The last one, because "mar" can also be the weekday that starts the text.
   const monthNumber = words.map(findMonthNumber).findLast(Boolean);
-  if (monthNumber) {
-    if (third || (!second && !isYearFirst)) return null;
+  if (monthNumber && !third) {
+    if (!second && !isYearFirst) return null;
     return isYearFirst
       ? [first, String(monthNumber), second]
       : [second, String(monthNumber), first];

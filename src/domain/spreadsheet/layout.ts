@@ -39,7 +39,7 @@ export function countKnownHeaders({ cells }: SheetRow): number {
 }
 
 /** One known word is also what a title or a note has, so a table of several columns needs two. */
-export function findHeaderRow({ rows }: Sheet): SheetRow | null {
+function findHeaderRow({ rows }: Sheet): SheetRow | null {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const counts = candidates.map(countKnownHeaders);
   const bestCount = Math.max(...counts);

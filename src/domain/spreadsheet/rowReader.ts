@@ -3,7 +3,7 @@ import { IMPORT_FIELDS, readHeader, type ImportField } from './headers';
 import type { SheetColumn, SheetRow } from './layout';
 import { isBlankCell } from './valueCells';
 
-export type Assumption =
+type Assumption =
   | DateOrder
   | 'ownerFromAbove'
   | 'noOwner'
@@ -12,7 +12,7 @@ export type Assumption =
   | 'sexFromSpecies'
   | 'estimatedBirth';
 
-export interface ValidationError {
+interface ValidationError {
   rowNumber: number;
   reason:
     | 'unreadableCell'

@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { MAX_BACKUP_BYTES } from '@/config/inputLimits';
 import { FileRejectedError } from '@/domain/errors';
 import type { ReportProgress } from '@/domain/progress';
-import { getDeclaredByteCount, isZip } from '@/services/zipDirectory';
+import { isZip, readZipDirectory } from '@/services/zipDirectory';
 import { MANIFEST_ENTRY_NAME, type Snapshot } from './manifest';
 
 export function assertBackupSize(
@@ -48,22 +48,24 @@ function inflateEntry(entry: JSZip.JSZipObject, maxByteCount: number): Promise<U
 }
 
 async function readEntries(bytes: Uint8Array, reportProgress: ReportProgress): Promise<Snapshot> {
-  let remainingByteCount = getDeclaredByteCount(bytes);
-  assertBackupSize(remainingByteCount, 'backupTooLarge');
-  const zip = await JSZip.loadAsync(bytes);
+  const { unpackedByteCount, isCompressed } = readZipDirectory(bytes);
+  assertBackupSize(unpackedByteCount, 'backupTooLarge');
+  await reportProgress(0);
+  const zip = await JSZip.loadAsync(bytes, { checkCRC32: !isCompressed });
   if (!zip.file(MANIFEST_ENTRY_NAME))
     throw new FileRejectedError('foreignZip', `zip has no ${MANIFEST_ENTRY_NAME}`);
 
   const snapshot: Snapshot = new Map();
   const entries = Object.values(zip.files).filter((entry) => !entry.dir);
+  let remainingByteCount = unpackedByteCount;
   for (const entry of entries) {
     await reportProgress(snapshot.size / entries.length);
     const entryBytes = await inflateEntry(entry, remainingByteCount);
     remainingByteCount -= entryBytes.length;
     snapshot.set(entry.name, new TextDecoder().decode(entryBytes));
   }
-  // The CRC check inflates without a limit, so it runs only once the sizes are known to be true.
-  await JSZip.loadAsync(bytes, { checkCRC32: true });
+  // The CRC check inflates without a limit, so here it waits until the sizes are known to be true.
+  if (isCompressed) await JSZip.loadAsync(bytes, { checkCRC32: true });
   return snapshot;
 }
 

@@ -1,7 +1,8 @@
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { settings } from '@/database/schema';
 import { SETTINGS_ROW_ID } from '@/database/settings';
+import { getDatePart, LOCAL_TIME_PATTERN } from '@/domain/dates';
 import { SERVICES } from '@/domain/entities';
 
 type ValueCheck = (value: unknown) => boolean;
@@ -10,11 +11,7 @@ const DATE_COLUMN_NAME = /(_date|_on)$/;
 const DATE_TIME_COLUMN_NAME = /(_at|start)$/;
 const TIME_COLUMN_NAME = /_time$/;
 
-const DATE_PATTERN = z.regexes.date;
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-const DATE_TIME_PATTERN = new RegExp(
-  `${DATE_PATTERN.source.slice(0, -1)}T${TIME_PATTERN.source.slice(1)}`,
-);
+const dateSchema = z.string().date();
 
 const JSON_COLUMN_SCHEMAS: Record<string, z.ZodType> = {
   services: z.array(z.enum(SERVICES)).min(1),
@@ -22,29 +19,43 @@ const JSON_COLUMN_SCHEMAS: Record<string, z.ZodType> = {
     z.object({
       name: z.string(),
       dose: z.string(),
-      frequencyHours: z.int(),
-      durationDays: z.int(),
+      frequencyHours: z.number().int(),
+      durationDays: z.number().int(),
     }),
   ),
 };
 
-function buildPatternCheck(pattern: RegExp): ValueCheck {
-  return (value) => typeof value === 'string' && pattern.test(value);
+/** Thousands of rows share each date and each list of services, so a text is checked only once. */
+function buildCachedCheck(isValid: (text: string) => boolean): ValueCheck {
+  const validTexts = new Set<unknown>();
+  return (value) => {
+    if (!validTexts.has(value) && typeof value === 'string' && isValid(value))
+      validTexts.add(value);
+    return validTexts.has(value);
+  };
 }
 
-function buildJsonCheck(schema: z.ZodType): ValueCheck {
-  // Thousands of rows share a few distinct values.
-  const validValues = new Set<unknown>();
-  return (value) => {
-    if (validValues.has(value)) return true;
-    try {
-      schema.parse(JSON.parse(z.string().parse(value)));
-    } catch {
-      return false;
-    }
-    validValues.add(value);
-    return true;
-  };
+function matchesJsonSchema(text: string, schema: z.ZodType): boolean {
+  try {
+    return schema.safeParse(JSON.parse(text)).success;
+  } catch {
+    return false;
+  }
+}
+
+const isDate = buildCachedCheck((text) => dateSchema.safeParse(text).success);
+
+function isTime(value: unknown): boolean {
+  return typeof value === 'string' && LOCAL_TIME_PATTERN.test(value);
+}
+
+function isDateTime(value: unknown): boolean {
+  return (
+    typeof value === 'string' &&
+    value[10] === 'T' &&
+    isDate(getDatePart(value)) &&
+    isTime(value.slice(11))
+  );
 }
 
 function buildTypeCheck(column: SQLiteColumn): ValueCheck {
@@ -52,15 +63,15 @@ function buildTypeCheck(column: SQLiteColumn): ValueCheck {
   const jsonSchema = JSON_COLUMN_SCHEMAS[name];
 
   if (column === settings.id) return (value) => value === SETTINGS_ROW_ID;
-  if (jsonSchema) return buildJsonCheck(jsonSchema);
+  if (jsonSchema) return buildCachedCheck((text) => matchesJsonSchema(text, jsonSchema));
   if (enumValues) return (value) => typeof value === 'string' && enumValues.includes(value);
   if (columnType === 'SQLiteBoolean') return (value) => value === 0 || value === 1;
   if (columnType === 'SQLiteInteger')
     return (value) => Number.isSafeInteger(value) && Number(value) >= 0;
   if (columnType === 'SQLiteReal') return Number.isFinite;
-  if (DATE_COLUMN_NAME.test(name)) return buildPatternCheck(DATE_PATTERN);
-  if (DATE_TIME_COLUMN_NAME.test(name)) return buildPatternCheck(DATE_TIME_PATTERN);
-  if (TIME_COLUMN_NAME.test(name)) return buildPatternCheck(TIME_PATTERN);
+  if (DATE_COLUMN_NAME.test(name)) return isDate;
+  if (DATE_TIME_COLUMN_NAME.test(name)) return isDateTime;
+  if (TIME_COLUMN_NAME.test(name)) return isTime;
   return (value) => typeof value === 'string';
 }
 

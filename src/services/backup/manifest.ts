@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { FileRejectedError } from '@/domain/errors';
 
 export const BACKUP_FORMAT_VERSION = 1;
@@ -7,14 +7,21 @@ export const MANIFEST_ENTRY_NAME = 'manifest.json';
 /** The text of each entry of a backup, by entry name. */
 export type Snapshot = Map<string, string>;
 
-const identitySchema = z.object({ app: z.literal('trufa'), formatVersion: z.int().positive() });
+const identitySchema = z.object({
+  app: z.literal('trufa'),
+  formatVersion: z.number().int().positive(),
+});
 
 const manifestSchema = identitySchema.extend({
-  createdAt: z.iso.datetime({ local: true }),
-  trialStart: z.iso.datetime().nullable(),
+  createdAt: z.string().datetime({ local: true }),
+  trialStart: z.string().datetime().nullable(),
   tables: z.record(
     z.string(),
-    z.object({ columns: z.array(z.string()), rowCount: z.int(), entryCount: z.int() }),
+    z.object({
+      columns: z.array(z.string()),
+      rowCount: z.number().int(),
+      entryCount: z.number().int(),
+    }),
   ),
 });
 

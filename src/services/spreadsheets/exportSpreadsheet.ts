@@ -1,7 +1,6 @@
-import { selectAppointments } from '@/database/appointments';
+import { listAppointmentsAfter } from '@/database/appointments';
 import { listOwnersWithPets, type OwnerWithPet } from '@/database/clientRows';
 import type { Connection } from '@/database/createDatabase';
-import { ALL_ROWS } from '@/database/paging';
 import { appointments } from '@/database/schema';
 import type { ServiceDependencies } from '@/dependencies/appDependencies';
 import type { SharedFile } from '@/dependencies/fileGateway';
@@ -79,13 +78,11 @@ async function loadAppointmentRows(
 ): Promise<ExportCell[][]> {
   const rowCount = await connection.$count(appointments);
   const rows: ExportCell[][] = [];
-  for (let offset = 0; offset < rowCount; offset += PAGE_ROW_LIMIT) {
-    await reportProgress(offset / rowCount);
-    rows.push(
-      ...(await selectAppointments(connection, undefined, { limit: PAGE_ROW_LIMIT, offset })).map(
-        buildAppointmentRow,
-      ),
-    );
+  let page = await listAppointmentsAfter(connection, undefined, PAGE_ROW_LIMIT);
+  while (page.length > 0) {
+    await reportProgress(rows.length / rowCount);
+    rows.push(...page.map(buildAppointmentRow));
+    page = await listAppointmentsAfter(connection, page.at(-1), PAGE_ROW_LIMIT);
   }
   return rows;
 }
@@ -99,7 +96,7 @@ export async function createSpreadsheetFile(
     {
       name: t('pets.title'),
       headers: t('spreadsheets.export.petHeaders', { returnObjects: true }),
-      rows: (await listOwnersWithPets(connection, ALL_ROWS)).map(buildPetRow),
+      rows: (await listOwnersWithPets(connection)).map(buildPetRow),
     },
     {
       name: t('pdf.sections.appointments'),

@@ -6,7 +6,6 @@ import {
 import type { Connection } from '@/database/createDatabase';
 import { insertRows } from '@/database/insertRows';
 import { buildOwnerIndexColumns } from '@/database/owners';
-import { ALL_ROWS } from '@/database/paging';
 import { buildPetIndexColumns } from '@/database/pets';
 import { insertReminders, type NewReminder } from '@/database/reminders';
 import { owners, pets, weightMeasurements } from '@/database/schema';
@@ -30,7 +29,7 @@ import { t } from '@/i18n';
 import { assertQuotaAvailable } from '@/services/planLimits';
 import type { WriteContext } from '@/services/runWrite';
 
-export interface ImportCounts {
+interface ImportCounts {
   owners: number;
   pets: number;
   reminders: number;
@@ -71,7 +70,7 @@ async function findAdditions(
 ): Promise<OwnerAddition[]> {
   const storedOwners = new Map<string, Owner>();
   const unmatchedPetCounts = new Map<string, number>();
-  for (const { owner, pet } of await listOwnersWithPets(connection, ALL_ROWS)) {
+  for (const { owner, pet } of await listOwnersWithPets(connection)) {
     const ownerKey = getOwnerKey(owner);
     storedOwners.set(ownerKey, owner);
     const key = pet && `${ownerKey}|${getPetKey(pet)}`;
