@@ -56,5 +56,6 @@ module.exports = {
     ]),
   ],
   collectCoverageFrom: ['{app,src,server}/**/*.{ts,tsx}', '!src/__tests__/**', '!**/*.d.ts'],
+  coverageThreshold: { global: { branches: 80, functions: 80, lines: 80, statements: 80 } },
   coverageReporters: ['text-summary', 'json-summary'],
 };

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const NOW = '2027-01-12T10:24';
+const NOW = '2027-01-12T10:24';
 
 export function addParameter(url, name, value) {
   return `${url}${url.includes('?') ? '&' : '?'}${name}=${value}`;
