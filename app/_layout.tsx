@@ -11,6 +11,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 const SCREEN_OPTIONS = {
   headerShown: false,
+  // On iOS 26 a swipe anywhere would go back, which competes with the week strip.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colorTokens.background },
 };
 

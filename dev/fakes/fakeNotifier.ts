@@ -20,6 +20,7 @@ export function createFakeNotifier(device: FakeDevice): Notifier {
         scheduledNotifications: [...listOtherNotifications(notification.id), notification],
       });
     },
+    listScheduledIds: async () => device.getState().scheduledNotifications.map(({ id }) => id),
     cancel: async (notificationId) =>
       device.setState({ scheduledNotifications: listOtherNotifications(notificationId) }),
     cancelAll: async () => device.setState({ scheduledNotifications: [] }),

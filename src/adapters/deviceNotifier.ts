@@ -72,6 +72,8 @@ export function createDeviceNotifier(): Notifier {
         },
       });
     },
+    listScheduledIds: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     cancel: Notifications.cancelScheduledNotificationAsync,
     cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
     subscribeToTaps,

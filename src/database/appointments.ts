@@ -15,6 +15,7 @@ import {
   addDaysToLocalDate,
   addMinutesToLocalDateTime,
   joinDateAndTime,
+  type DateRange,
   type LocalDate,
   type LocalDateTime,
 } from '@/domain/dates';
@@ -148,6 +149,16 @@ export async function findNextAppointment(
   return appointment ?? null;
 }
 
+export function listPendingAppointmentsInRange(
+  connection: Connection,
+  range: DateRange,
+): Promise<Appointment[]> {
+  return selectAppointments(
+    connection,
+    and(eq(appointments.status, 'pending'), matchDateRange(appointments.start, range)),
+  );
+}
+
 function matchPendingFrom(start: LocalDateTime): SQL | undefined {
   return and(eq(appointments.status, 'pending'), gte(appointments.start, start));
 }
@@ -195,6 +206,18 @@ export async function findLastAppointment(
     desc(appointments.start),
   );
   return appointment ?? null;
+}
+
+export async function findOldestUnpaidAppointmentId(
+  connection: Connection,
+  ownerId: string,
+): Promise<string | null> {
+  const [row] = await connection.values<[string]>(sql`
+    select appointments.id
+    from pets cross join appointments indexed by appointments_by_pet on pet_id = pets.id
+    where owner_id = ${ownerId} and status = 'attended' and price_minor_units > 0 and not is_paid
+    order by start limit 1`);
+  return row?.[0] ?? null;
 }
 
 export async function findLastPrice(

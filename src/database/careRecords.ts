@@ -67,6 +67,24 @@ export function findVisitCareRecord(
   );
 }
 
+/** A record made on that day outside any visit sheet, as by Done. */
+export function findUnlinkedCareRecord(
+  connection: Connection,
+  petId: string,
+  type: CareType,
+  performedOn: LocalDate,
+): Promise<CareRecord | null> {
+  return findLatestMatch(
+    connection,
+    and(
+      eq(careRecords.petId, petId),
+      eq(careRecords.type, type),
+      eq(careRecords.performedOn, performedOn),
+      sql`${careRecords.appointmentId} is null`,
+    ),
+  );
+}
+
 /** Across all pets: a practice uses one lot until it runs out. */
 export async function findLastLotNumber(
   connection: Connection,

@@ -1,11 +1,12 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { LocalDateTime } from '@/domain/dates';
 import type { Owner } from '@/domain/entities';
+import { formatNationalNumber } from '@/domain/phoneNumbers';
 import { buildSearchText, buildSortKey } from '@/domain/text';
+import { matchSearchTerms } from './conditions';
 import type { Connection } from './createDatabase';
 import type { Page } from './paging';
 import { owners } from './schema';
-import { matchSearchTerms } from './conditions';
 
 type OwnerRow = typeof owners.$inferSelect;
 export type OwnerAttributes = Pick<Owner, 'name' | 'phone' | 'notes'>;
@@ -19,7 +20,11 @@ export function buildOwnerIndexColumns(
 ): Pick<OwnerRow, 'sortKey' | 'searchText'> {
   return {
     sortKey: buildSortKey(owner.name),
-    searchText: buildSearchText([owner.name, owner.phone]),
+    searchText: buildSearchText([
+      owner.phone,
+      owner.name,
+      owner.phone && formatNationalNumber(owner.phone),
+    ]),
   };
 }
 

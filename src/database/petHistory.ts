@@ -60,7 +60,9 @@ export async function listPetHistory(
       from appointments where pet_id = ${petId}
       union all
       select 'care', id, performed_on, rowid
-      from care_records where pet_id = ${petId} and (type <> 'bath' or appointment_id is null)
+      from care_records where pet_id = ${petId} and (type <> 'bath' or not exists (
+        select 1 from appointments where id = appointment_id and status = 'attended'
+      ))
       union all
       select 'treatment', id, start_date, rowid from treatments where pet_id = ${petId}
     )

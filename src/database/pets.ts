@@ -5,6 +5,7 @@ import { buildSearchText, buildSortKey } from '@/domain/text';
 import { matchSearchTerms } from './conditions';
 import type { Connection } from './createDatabase';
 import { buildJsonRow, unwrapRows } from './jsonRow';
+import { buildOwnerIndexColumns } from './owners';
 import type { Page } from './paging';
 import { LATEST_WEIGHT_SQL, PET_SUMMARY_FIELDS } from './petSummary';
 import { owners, pets } from './schema';
@@ -32,11 +33,11 @@ const petDetailRow = buildJsonRow<PetDetail>({
 
 export function buildPetIndexColumns(
   pet: Pick<Pet, 'name' | 'microchip'>,
-  owner: OwnerSearchFields,
+  owner: { searchText: string },
 ): Pick<PetRow, 'sortKey' | 'searchText'> {
   return {
     sortKey: buildSortKey(pet.name),
-    searchText: buildSearchText([pet.name, owner.name, owner.phone, pet.microchip]),
+    searchText: buildSearchText([pet.name, owner.searchText, pet.microchip]),
   };
 }
 
@@ -85,7 +86,9 @@ export async function insertPet(
   pet: PetAttributes & Pick<Pet, 'id' | 'createdAt'>,
   owner: OwnerSearchFields,
 ): Promise<void> {
-  await connection.insert(pets).values({ ...pet, ...buildPetIndexColumns(pet, owner) });
+  await connection
+    .insert(pets)
+    .values({ ...pet, ...buildPetIndexColumns(pet, buildOwnerIndexColumns(owner)) });
 }
 
 export async function updatePet(
@@ -96,7 +99,7 @@ export async function updatePet(
   const { id, ...fields } = pet;
   await connection
     .update(pets)
-    .set({ ...fields, ...buildPetIndexColumns(pet, owner) })
+    .set({ ...fields, ...buildPetIndexColumns(pet, buildOwnerIndexColumns(owner)) })
     .where(eq(pets.id, id));
 }
 

@@ -1,6 +1,11 @@
 import { and, count, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { addDaysToLocalDate, getDayRange, type LocalDate } from '@/domain/dates';
+import {
+  addDaysToLocalDate,
+  getDayRange,
+  type LocalDate,
+  type LocalDateTime,
+} from '@/domain/dates';
 import type { AppointmentWithPet, Owner, ReminderWithPet } from '@/domain/entities';
 import { getSectionRange } from '@/domain/reminders';
 import { selectAppointments } from './appointments';
@@ -78,7 +83,10 @@ export function buildInactiveOwnerSource(
   };
 }
 
-export function buildDayAppointmentSource(date: LocalDate): RecipientSource<AppointmentWithPet> {
+export function buildDayAppointmentSource(
+  date: LocalDate,
+  now: LocalDateTime,
+): RecipientSource<AppointmentWithPet> {
   return {
     table: appointments,
     isListed: and(
@@ -87,6 +95,7 @@ export function buildDayAppointmentSource(date: LocalDate): RecipientSource<Appo
       matchLivingPet(appointments.petId),
     ),
     isSent: sql`(${isNotNull(appointments.confirmedAt)})`,
+    isSkipped: sql`(${appointments.start} < ${now})`,
     select: selectAppointments,
   };
 }

@@ -65,3 +65,14 @@ export async function deleteTreatmentRow(
 ): Promise<void> {
   await connection.delete(treatments).where(eq(treatments.id, treatmentId));
 }
+
+export async function updateOmittedRemindersFlag(
+  connection: Connection,
+  treatmentId: string,
+  hasOmittedReminders: boolean,
+): Promise<void> {
+  await connection
+    .update(treatments)
+    .set({ hasOmittedReminders })
+    .where(eq(treatments.id, treatmentId));
+}

@@ -17,6 +17,8 @@ export interface Notifier {
   requestPermission(): Promise<PermissionState>;
   /** Does nothing without permission. */
   schedule(notification: LocalNotification): Promise<void>;
+  /** Includes those whose time has passed but which the system has yet to deliver. */
+  listScheduledIds(): Promise<string[]>;
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */

@@ -40,3 +40,7 @@ export function sortServices(services: Service[]): Service[] {
 export function isGroomingService(service: Service): boolean {
   return service === 'bath' || service === 'grooming';
 }
+
+export function isUnpaid({ status, priceMinorUnits, isPaid }: Appointment): boolean {
+  return status === 'attended' && Boolean(priceMinorUnits) && !isPaid;
+}

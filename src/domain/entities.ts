@@ -112,6 +112,8 @@ export interface Appointment {
   /** Hundredths of the currency unit in every region, so changing region rescales nothing. */
   priceMinorUnits: number | null;
   isPaid: boolean;
+  /** The visit sheet has been saved, so it suggests no dose when it opens again. */
+  hasVisitSummary: boolean;
   sourceAppointmentId: string | null;
   createdAt: LocalDateTime;
 }
@@ -179,6 +181,8 @@ export interface Treatment {
   startDate: LocalDate;
   notes: string | null;
   suspendedOn: LocalDate | null;
+  /** The Free limit left reminders out, and a later edit can still create them. */
+  hasOmittedReminders: boolean;
   createdAt: LocalDateTime;
 }
 

@@ -96,3 +96,8 @@ export function formatPhoneNumber(e164: string, region: Region): string {
 export function getDialingCode(region: Region): string {
   return `+${getCountryCallingCode(region)}`;
 }
+
+/** As dialed within its country, which in Argentina is not a substring of `e164`. */
+export function formatNationalNumber(e164: string): string | null {
+  return parsePhoneNumberFromString(e164)?.formatNational() ?? null;
+}

@@ -13,3 +13,10 @@ it('keeps clinical numbers, dates and the particles of a name', () => {
 
   expect(removeOwnerData(text, 'Lucía de Herrera')).toBe(text);
 });
+
+it.each(['fiebre 39.5-40.2 (3 días)', 'leucocitos 25.000 (6.000-17.000)', 'eritrocitos 4.500.000'])(
+  'keeps the measurements in "%s"',
+  (text) => {
+    expect(removeOwnerData(text, 'Ana')).toBe(text);
+  },
+);

@@ -13,7 +13,7 @@ import {
 import type { LocalDate } from '@/domain/dates';
 import type { AppointmentWithPet, ReminderWithPet } from '@/domain/entities';
 import { useSettings } from './settings';
-import { useToday } from './useClock';
+import { useNow, useToday } from './useClock';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedQuery, type PagedRows } from './usePagedQuery';
 
@@ -55,7 +55,8 @@ export function useInactiveOwnerCountQuery(): UseQueryResult<number> {
 }
 
 export function useDayAppointmentRecipients(date: LocalDate): Recipients<AppointmentWithPet> {
-  return useRecipients(['day', date], buildDayAppointmentSource(date));
+  const now = useNow();
+  return useRecipients(['day', date, now], buildDayAppointmentSource(date, now));
 }
 
 export function useOverdueReminderRecipients(): Recipients<ReminderWithPet> {

@@ -1,5 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+import { t } from '@/i18n';
 import { useAsyncAction } from './useAsyncAction';
 
 export interface FormSubmissionOptions<Values extends FieldValues, Output, Result> {
@@ -42,9 +44,15 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>({
     onSaved(result, output);
   }
 
-  const { run, isRunning } = useAsyncAction(() => form.handleSubmit(saveOutput)(), {
-    showError: setErrorMessage,
-  });
+  function showError(message: string): void {
+    setErrorMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  const submit = form.handleSubmit(saveOutput, () =>
+    AccessibilityInfo.announceForAccessibility(t('validation.announcement')),
+  );
+  const { run, isRunning } = useAsyncAction(() => submit(), { showError });
 
   return {
     submit: run,

@@ -4,7 +4,13 @@ import { sortServices } from '@/domain/appointments';
 import type { Service } from '@/domain/entities';
 import type { CareResult } from '@/services/careRecords';
 import { loadVisitDraft, type VisitDraft } from '@/services/visitDraft';
-import { attendWalkIn, saveVisit, type VisitInput } from '@/services/visits';
+import {
+  attendNow,
+  saveVisit,
+  undoArrival,
+  type Arrival,
+  type VisitInput,
+} from '@/services/visits';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useWrite, type Mutation } from './useWrite';
 
@@ -24,6 +30,10 @@ export function useSaveVisit(): Mutation<VisitInput, CareResult> {
   return useWrite(saveVisit);
 }
 
-export function useAttendWalkIn(): Mutation<string, string> {
-  return useWrite(attendWalkIn);
+export function useAttendNow(): Mutation<string, Arrival> {
+  return useWrite(attendNow);
+}
+
+export function useUndoArrival(): Mutation<Arrival> {
+  return useWrite(undoArrival);
 }

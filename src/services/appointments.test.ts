@@ -113,3 +113,21 @@ it('totals the prices of the attended appointments of a month in minor units', a
 
   expect(totals).toMatchObject({ paidMinorUnits: 30, unpaidMinorUnits: 1500 });
 });
+
+it.each([
+  ['cancelled', [{ status: 'pending' }]],
+  ['noShow', [{ isNoShow: true }, { status: 'pending' }]],
+])(
+  'gives a %s appointment that is rescheduled a pending booking',
+  async (outcome, expectedRows) => {
+    const { app, petId } = await createAppWithPet();
+    const id = await insertAppointmentFixture(app, { petId, outcome });
+
+    await app.runWrite(
+      saveAppointment,
+      buildAppointmentInput({ id, petId, start: '2027-01-15T10:00' }),
+    );
+
+    expect(await app.listRows(appointments)).toMatchObject(expectedRows);
+  },
+);

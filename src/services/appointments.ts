@@ -42,6 +42,11 @@ export async function saveAppointment(
   const fields = { ...input, services: sortServices(input.services) };
   const stored = id ? await getAppointment(connection, id) : null;
 
+  const isRescheduled =
+    stored?.status === 'cancelled' && fields.start !== stored.start && fields.start >= now;
+  // A no-show stays in the owner's count, so its new time becomes a new appointment.
+  if (isRescheduled && stored.isNoShow) return saveAppointment(context, input);
+
   const currentMonth = getMonthStart(today);
   const wasInCurrentMonth = stored !== null && getMonthStart(stored.start) === currentMonth;
   if (getMonthStart(fields.start) === currentMonth && !wasInCurrentMonth) {
@@ -61,7 +66,11 @@ export async function saveAppointment(
 
   const isSamePet = fields.petId === stored.petId;
   const confirmedAt = isSamePet && fields.start === stored.start ? stored.confirmedAt : null;
-  await updateAppointment(connection, stored.id, { ...fields, confirmedAt });
+  await updateAppointment(connection, stored.id, {
+    ...fields,
+    confirmedAt,
+    status: isRescheduled ? 'pending' : stored.status,
+  });
   await refreshOwnerLastVisit(connection, stored.pet.ownerId);
   if (!isSamePet) {
     await unlinkVisitRecords(connection, stored.id);

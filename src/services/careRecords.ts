@@ -129,7 +129,7 @@ export async function recordCare(
   };
 
   // Correcting only the lot must not move a reminder that the user has rescheduled.
-  if (sameDose && !duplicate && sameDose.nextDueDate === record.nextDueDate) {
+  if (sameDose?.reminderId && !duplicate && sameDose.nextDueDate === record.nextDueDate) {
     await upsertCareRecord(connection, record);
     return { isReminderBlocked: false };
   }

@@ -10,7 +10,6 @@ import type {
 import type { MessageDraft, MessageValues } from '@/domain/messages';
 import type { OwnerContact } from '@/domain/owners';
 import { t } from '@/i18n';
-import { formatLongDate } from '@/i18n/dateFormats';
 import { describeMedicationCourse, describeServices } from '@/i18n/descriptions';
 import { joinWithAnd } from '@/i18n/listFormats';
 
@@ -34,7 +33,7 @@ function buildPetDraft(
 
 function getAppointmentValues({ start, services }: AppointmentWithPet): MessageValues {
   return {
-    date: formatLongDate(getDatePart(start)),
+    date: getDatePart(start),
     time: getTimePart(start),
     services: describeServices(services).toLowerCase(),
   };
@@ -60,7 +59,7 @@ export function buildReminderDraft({
 }: ReminderWithPet): MessageDraft {
   return {
     ...buildPetDraft(REMINDER_TEMPLATE_IDS[type] ?? 'reminder', pet, {
-      date: formatLongDate(dueDate),
+      date: dueDate,
       services: title,
     }),
     reminderId: id,
@@ -72,7 +71,7 @@ export function buildTreatmentDraft(
   pet: PetSummary,
 ): MessageDraft {
   return buildPetDraft('treatment', pet, {
-    date: formatLongDate(startDate),
+    date: startDate,
     services: joinWithAnd(medications.map(describeMedicationCourse)),
   });
 }

@@ -1,8 +1,10 @@
 import type { Connection } from '@/database/createDatabase';
 import { getEditedMessageBodies, replaceMessageBody } from '@/database/messageTemplates';
+import type { LocalDate } from '@/domain/dates';
 import type { MessageTemplateId, Settings } from '@/domain/entities';
 import { renderMessage, type MessageValues } from '@/domain/messages';
 import { t } from '@/i18n';
+import { formatLongDate } from '@/i18n/dateFormats';
 import type { WriteContext } from './runWrite';
 
 export type MessageBodies = Record<MessageTemplateId, string>;
@@ -27,13 +29,16 @@ export function saveMessageTemplate(
   return replaceMessageBody(connection, id, body === getDefaultMessageBodies()[id] ? null : body);
 }
 
+/** `values.date` is a `LocalDate`. The message names its year when it is not the current one. */
 export function composeMessage(
   body: string,
   values: MessageValues,
   { practiceName }: Settings,
+  today: LocalDate,
 ): string {
   return renderMessage(body, {
     ...values,
+    date: values.date && formatLongDate(values.date, today),
     practice: practiceName || t('messages.unnamedPractice'),
   });
 }

@@ -1,9 +1,20 @@
 import type { LocalNotification } from '@/dependencies/notifier';
-import { getDatePart, getTimePart } from '@/domain/dates';
+import { getTimePart, type LocalDateTime } from '@/domain/dates';
+import type { Appointment } from '@/domain/entities';
 import type { AppointmentAlert, DailySummary } from '@/domain/notificationSchedule';
 import { t } from '@/i18n';
 import { describeServices } from '@/i18n/descriptions';
 import { joinDetails, joinWithAnd } from '@/i18n/listFormats';
+
+// An id includes its time, so that a notification which has moved is never taken for a late one.
+
+export function getSummaryId(triggerAt: LocalDateTime): string {
+  return `summary:${triggerAt}`;
+}
+
+export function getAlertId({ id, start }: Pick<Appointment, 'id' | 'start'>): string {
+  return `appointment:${id}:${start}`;
+}
 
 export function buildSummaryNotification({
   triggerAt,
@@ -19,7 +30,7 @@ export function buildSummaryNotification({
   ]);
   const summary = counts ? t('notifications.summary', { counts }) : t('notifications.emptySummary');
   return {
-    id: `summary:${getDatePart(triggerAt)}`,
+    id: getSummaryId(triggerAt),
     channel: 'summary',
     triggerAt,
     title: t('notifications.summaryTitle'),
@@ -35,7 +46,7 @@ export function buildAlertNotification({
 }: AppointmentAlert): LocalNotification {
   const { id, start, services, pet } = appointment;
   return {
-    id: `appointment:${id}`,
+    id: getAlertId(appointment),
     channel: 'appointments',
     triggerAt,
     title: t('notifications.alertTitle', { petName: pet.name, time: getTimePart(start) }),

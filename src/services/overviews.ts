@@ -1,4 +1,8 @@
-import { findNextAppointment, listUpcomingAppointments } from '@/database/appointments';
+import {
+  findNextAppointment,
+  findOldestUnpaidAppointmentId,
+  listUpcomingAppointments,
+} from '@/database/appointments';
 import {
   countAppointmentsByService,
   getOwnerTotals,
@@ -48,6 +52,7 @@ export interface PetOverview {
 
 export interface OwnerOverview {
   owner: Owner;
+  unpaidAppointmentId: string | null;
   totals: AppointmentTotals;
 }
 
@@ -106,7 +111,13 @@ export async function loadOwnerOverview(
   ownerId: string,
 ): Promise<OwnerOverview | null> {
   const owner = await findOwner(connection, ownerId);
-  return owner && { owner, totals: await getOwnerTotals(connection, ownerId) };
+  return (
+    owner && {
+      owner,
+      totals: await getOwnerTotals(connection, ownerId),
+      unpaidAppointmentId: await findOldestUnpaidAppointmentId(connection, ownerId),
+    }
+  );
 }
 
 export async function loadTreatmentOverview(

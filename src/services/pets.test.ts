@@ -53,6 +53,15 @@ describe('search', () => {
     expect(await searchPetNames(app, query)).toEqual([]);
   });
 
+  it('finds an Argentine phone as the app displays it', async () => {
+    const app = await createTestApp();
+    await insertPetFixture(app, {
+      ownerId: await insertOwnerFixture(app, { phone: '+5491123456789' }),
+    });
+
+    expect(await searchPetNames(app, '011 15-2345')).toEqual(['Toby']);
+  });
+
   it('follows a change of the owner name', async () => {
     const { app, ownerId } = await createAppWithPet();
 

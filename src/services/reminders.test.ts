@@ -1,4 +1,5 @@
 import {
+  buildCareInput,
   buildReminderInput,
   createAppWithPet,
   insertReminderFixture,
@@ -8,6 +9,7 @@ import { readAllTables } from '@/__tests__/support/testApp';
 import { findReminder } from '@/database/reminders';
 import { careRecords, reminders } from '@/database/schema';
 import { PlanLimitError } from '@/domain/plans';
+import { recordCare } from './careRecords';
 import { completeReminder, saveReminder, undoCompletion } from './reminders';
 
 async function createAppWithReminder(fields = {}, options = {}) {
@@ -77,4 +79,13 @@ it('refuses a fourth active reminder on Free', async () => {
   await expect(app.runWrite(saveReminder, buildReminderInput({ petId }))).rejects.toThrow(
     PlanLimitError,
   );
+});
+
+it('does not skip an interval when the dose was already recorded today', async () => {
+  const { app, petId } = await createAppWithPet();
+  await app.runWrite(recordCare, buildCareInput({ petId }));
+
+  await app.runWrite(completeReminder, (await app.listRows(reminders))[0]);
+
+  expect(await app.listRows(reminders)).toMatchObject([{ dueDate: '2028-01-12' }]);
 });

@@ -72,7 +72,20 @@ async function createCareRecord(
   return id;
 }
 
-/** `dueDate` is the one that the user saw. If it has moved, the tap is a repeat and returns null. */
+async function isAlreadyRecordedToday(
+  { connection, today }: WriteContext,
+  { petId, type, title, dueDate, id }: Reminder,
+): Promise<boolean> {
+  const record = isCareType(type)
+    ? await findCareRecordOnDate(connection, { petId, type, title }, today)
+    : null;
+  return record?.reminderId === id && record.nextDueDate === dueDate;
+}
+
+/**
+ * Returns null for a repeat, which would skip a whole interval: `dueDate` is no longer the one that
+ * the user saw, or today's record has already moved the reminder.
+ */
 export async function completeReminder(
   context: WriteContext,
   { id, dueDate }: Pick<Reminder, 'id' | 'dueDate'>,
@@ -80,6 +93,8 @@ export async function completeReminder(
   const { connection, now, today } = context;
   const reminder = await findReminder(connection, id);
   if (reminder?.status !== 'active' || reminder.dueDate !== dueDate) return null;
+
+  if (await isAlreadyRecordedToday(context, reminder)) return null;
 
   const nextDueDate = reminder.intervalDays > 0 ? calculateNextDueDate(reminder, today) : null;
   await updateReminder(connection, id, {

@@ -105,3 +105,14 @@ it('schedules the rest when one notification is rejected', async () => {
 
   expect(await listScheduled(app, 'summary')).toHaveLength(13);
 });
+
+it('keeps an alert that the system has yet to deliver after its time', async () => {
+  const { app, petId } = await createAppWithPet();
+  await insertAppointmentFixture(app, { petId, start: '2027-01-12T12:00' });
+  await rescheduleNotifications(app);
+  app.clock.setNow('2027-01-12T11:05');
+
+  await rescheduleNotifications(app, { replacesAll: true });
+
+  expect(await listScheduled(app, 'appointments')).toHaveLength(1);
+});

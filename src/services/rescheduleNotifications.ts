@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { listPendingAppointmentsFrom } from '@/database/appointments';
+import {
+  listPendingAppointmentsFrom,
+  listPendingAppointmentsInRange,
+} from '@/database/appointments';
 import { countAppointmentsByDate } from '@/database/appointmentTotals';
 import type { Connection } from '@/database/createDatabase';
 import { countActiveReminders, countRemindersByDate } from '@/database/reminders';
@@ -10,6 +13,8 @@ import {
   addMinutesToLocalDateTime,
   getDatePart,
   getDayRange,
+  joinDateAndTime,
+  toHourTime,
   toLocalDateTime,
   type LocalDateTime,
 } from '@/domain/dates';
@@ -21,7 +26,12 @@ import {
 } from '@/domain/notificationSchedule';
 import { getSectionRange } from '@/domain/reminders';
 import { logError } from './logError';
-import { buildAlertNotification, buildSummaryNotification } from './notificationContent';
+import {
+  buildAlertNotification,
+  buildSummaryNotification,
+  getAlertId,
+  getSummaryId,
+} from './notificationContent';
 
 const rescheduleMutex = new Mutex();
 
@@ -50,19 +60,32 @@ async function loadNotifications(
   return [...summaries.map(buildSummaryNotification), ...alerts.map(buildAlertNotification)];
 }
 
+/** Their time has passed, but Android can deliver an inexact alarm late, so they are not cancelled. */
+async function loadElapsedIds(connection: Connection, now: LocalDateTime): Promise<string[]> {
+  const lastStart = addMinutesToLocalDateTime(now, ALERT_LEAD_MINUTES + 1);
+  const { notifyHour } = await getSettings(connection);
+  const imminentAppointments = await listPendingAppointmentsInRange(connection, {
+    start: now,
+    end: lastStart,
+  });
+  return [
+    getSummaryId(joinDateAndTime(getDatePart(now), toHourTime(notifyHour))),
+    ...imminentAppointments.map(getAlertId),
+  ];
+}
+
 async function applyNotifications(
   notifier: Notifier,
   notifications: LocalNotification[],
+  elapsedIds: string[],
 ): Promise<void> {
-  let scheduled = scheduledByNotifier.get(notifier);
-  if (!scheduled) {
-    await notifier.cancelAll();
-    scheduled = new Map();
-    scheduledByNotifier.set(notifier, scheduled);
-  }
+  const scheduled =
+    scheduledByNotifier.get(notifier) ??
+    new Map((await notifier.listScheduledIds()).map((id) => [id, '']));
+  scheduledByNotifier.set(notifier, scheduled);
 
-  const notificationIds = new Set(notifications.map(({ id }) => id));
-  for (const id of [...scheduled.keys()].filter((id) => !notificationIds.has(id))) {
+  const retainedIds = new Set([...notifications.map(({ id }) => id), ...elapsedIds]);
+  for (const id of [...scheduled.keys()].filter((id) => !retainedIds.has(id))) {
     await notifier.cancel(id);
     scheduled.delete(id);
   }
@@ -89,13 +112,16 @@ export function rescheduleNotifications(
 ): Promise<void> {
   return rescheduleMutex
     .runExclusive(async () => {
-      if (replacesAll) scheduledByNotifier.delete(notifier);
       const isGranted = (await notifier.getPermission()) === 'granted';
+      if (replacesAll || !isGranted) scheduledByNotifier.delete(notifier);
+      if (!isGranted) return notifier.cancelAll();
+
       const now = toLocalDateTime(clock.getCurrentDate());
-      const notifications = isGranted
-        ? await database.runQuery((connection) => loadNotifications(connection, now))
-        : [];
-      await applyNotifications(notifier, notifications);
+      const notifications = await database.runQuery((connection) =>
+        loadNotifications(connection, now),
+      );
+      const elapsedIds = await database.runQuery((connection) => loadElapsedIds(connection, now));
+      await applyNotifications(notifier, notifications, elapsedIds);
     })
     .catch((error) => logError('rescheduleNotifications', error));
 }

@@ -4,6 +4,7 @@ import { updateReminder } from '@/database/reminders';
 import { getSettings } from '@/database/settings';
 import type { ServiceDependencies } from '@/dependencies/appDependencies';
 import type { Messenger } from '@/dependencies/messenger';
+import { toLocalDate } from '@/domain/dates';
 import { buildWhatsAppUrl, type MessageDraft } from '@/domain/messages';
 import { composeMessage, getMessageBodies } from './messageTemplates';
 import { runWrite, type WriteContext } from './runWrite';
@@ -39,10 +40,15 @@ export async function sendMessage(
   dependencies: ServiceDependencies,
   draft: AddressedDraft,
 ): Promise<SendResult> {
-  const { database, messenger } = dependencies;
+  const { database, clock, messenger } = dependencies;
   const text = await database.runQuery(async (connection) => {
     const body = draft.templateId ? (await getMessageBodies(connection))[draft.templateId] : '';
-    return composeMessage(body, draft.values, await getSettings(connection));
+    return composeMessage(
+      body,
+      draft.values,
+      await getSettings(connection),
+      toLocalDate(clock.getCurrentDate()),
+    );
   });
 
   const url = buildWhatsAppUrl(draft.phone, text);

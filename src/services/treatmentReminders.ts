@@ -93,10 +93,12 @@ export async function syncTreatmentReminders(
   await deleteReminders(connection, obsoleteIds);
   if (treatment.suspendedOn) return { createdCount: 0, omittedCount: 0 };
 
-  // A past day that the user deleted, or that the limit left out, does not return as overdue.
+  // A reminder that the user deleted stays deleted. One that the limit left out returns unless past.
   const storedKeys = new Set(storedReminders.map(getReminderKey));
   const missingReminders = [...plan].filter(
-    ([key, { dueDate }]) => !storedKeys.has(key) && (dueDate >= today || !previousPlan?.has(key)),
+    ([key, { dueDate }]) =>
+      !storedKeys.has(key) &&
+      (!previousPlan?.has(key) || (treatment.hasOmittedReminders && dueDate >= today)),
   );
   const createdReminders = missingReminders.slice(0, await getRemainingQuota(context, 'reminders'));
   await insertReminders(

@@ -1,15 +1,17 @@
 import {
   buildMedication,
+  buildTreatmentInput,
   createAppWithPet,
   insertTreatmentFixture,
 } from '@/__tests__/support/fixtures';
 import { TODAY } from '@/__tests__/support/testApp';
 import { ALL_ROWS } from '@/database/paging';
-import { listActiveRemindersOfType } from '@/database/reminders';
+import { deleteReminders, listActiveRemindersOfType } from '@/database/reminders';
 import { listSectionRows } from '@/database/reminderSections';
 import { reminders } from '@/database/schema';
 import { findTreatment } from '@/database/treatments';
 import { getSectionRange } from '@/domain/reminders';
+import { acquirePro } from './entitlement';
 import { completeReminder } from './reminders';
 import { deleteTreatment, saveTreatment, suspendTreatment } from './treatments';
 
@@ -137,3 +139,22 @@ it.each([
     expect(await app.listRows(reminders)).toHaveLength(expectedCount);
   },
 );
+
+it('keeps a deleted reminder deleted after an edit', async () => {
+  const { app, treatment } = await createAppWithTreatment();
+  await app.runQuery(deleteReminders, [(await app.listRows(reminders)).at(-1).id]);
+
+  expect(await editMedication(app, treatment, { dose: '500 mg' })).toMatchObject({
+    createdCount: 0,
+  });
+});
+
+it('creates the reminders that Free left out, on an edit after buying Pro', async () => {
+  const { app, petId } = await createAppWithPet({ plan: 'free' });
+  const { treatmentId } = await app.runWrite(saveTreatment, buildTreatmentInput({ petId }));
+  await acquirePro(app, 'buy');
+
+  expect(
+    await editMedication(app, await app.runQuery(findTreatment, treatmentId), {}),
+  ).toMatchObject({ createdCount: 3 });
+});

@@ -1,5 +1,10 @@
 import { deleteReminders, listTreatmentReminders } from '@/database/reminders';
-import { deleteTreatmentRow, findTreatment, upsertTreatment } from '@/database/treatments';
+import {
+  deleteTreatmentRow,
+  findTreatment,
+  updateOmittedRemindersFlag,
+  upsertTreatment,
+} from '@/database/treatments';
 import type { Medication, Treatment } from '@/domain/entities';
 import { RecordNotFoundError } from '@/domain/errors';
 import type { WriteContext } from './runWrite';
@@ -31,7 +36,12 @@ export async function saveTreatment(
   const { connection, now, createId } = context;
   const storedTreatment = id ? await findTreatment(connection, id) : null;
   const treatment: Treatment = {
-    ...(storedTreatment ?? { id: createId(), suspendedOn: null, createdAt: now }),
+    ...(storedTreatment ?? {
+      id: createId(),
+      suspendedOn: null,
+      hasOmittedReminders: false,
+      createdAt: now,
+    }),
     ...fields,
     medications: medications.map((medication) => ({
       ...medication,
@@ -39,10 +49,9 @@ export async function saveTreatment(
     })),
   };
   await upsertTreatment(connection, treatment);
-  return {
-    treatmentId: treatment.id,
-    ...(await syncTreatmentReminders(context, treatment, storedTreatment)),
-  };
+  const result = await syncTreatmentReminders(context, treatment, storedTreatment);
+  await updateOmittedRemindersFlag(connection, treatment.id, result.omittedCount > 0);
+  return { treatmentId: treatment.id, ...result };
 }
 
 /** Removes the remaining medication reminders. The record and its follow-up stay. */

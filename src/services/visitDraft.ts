@@ -1,5 +1,9 @@
 import { findAppointment, findRebooking } from '@/database/appointments';
-import { findLastLotNumber, findVisitCareRecord } from '@/database/careRecords';
+import {
+  findLastLotNumber,
+  findUnlinkedCareRecord,
+  findVisitCareRecord,
+} from '@/database/careRecords';
 import type { Connection } from '@/database/createDatabase';
 import { listActiveRemindersOfType } from '@/database/reminders';
 import { findAppointmentWeight } from '@/database/weightMeasurements';
@@ -32,7 +36,11 @@ async function loadVisitCare(
   appointment: Appointment,
   type: VisitCareType,
 ): Promise<VisitCare> {
-  const record = await findVisitCareRecord(connection, appointment.id, type);
+  const { id, petId, hasVisitSummary } = appointment;
+  const visitDate = getVisitDate(appointment);
+  const record = await (hasVisitSummary
+    ? findVisitCareRecord(connection, id, type)
+    : findUnlinkedCareRecord(connection, petId, type, visitDate));
   if (record)
     return {
       title: record.title,
@@ -40,13 +48,10 @@ async function loadVisitCare(
       intervalDays: getCareIntervalDays(record),
     };
 
-  const [reminder] = await listActiveRemindersOfType(connection, appointment.petId, type);
+  const [reminder] = await listActiveRemindersOfType(connection, petId, type);
   const isBath = type === 'bath';
-  if (
-    reminder &&
-    (isBath ||
-      countDaysBetween(getVisitDate(appointment), reminder.dueDate) <= DUE_DOSE_WINDOW_DAYS)
-  ) {
+  const isDue = reminder && countDaysBetween(visitDate, reminder.dueDate) <= DUE_DOSE_WINDOW_DAYS;
+  if (reminder && (isBath || (isDue && !hasVisitSummary))) {
     const lotNumber = await findLastLotNumber(connection, type, reminder.title);
     return {
       title: reminder.title,

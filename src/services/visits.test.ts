@@ -4,12 +4,13 @@ import {
   insertReminderFixture,
   repeatInsert,
 } from '@/__tests__/support/fixtures';
-import { readAllTables } from '@/__tests__/support/testApp';
+import { readAllTables, TODAY } from '@/__tests__/support/testApp';
 import { findAppointment, findRebooking, updateAppointment } from '@/database/appointments';
-import { careRecords, reminders, weightMeasurements } from '@/database/schema';
+import { appointments, careRecords, reminders, weightMeasurements } from '@/database/schema';
 import { PlanLimitError } from '@/domain/plans';
+import { completeReminder } from './reminders';
 import { loadVisitDraft } from './visitDraft';
-import { attendWalkIn, saveVisit } from './visits';
+import { attendNow, attendWalkIn, saveVisit } from './visits';
 
 async function createAppWithVisit(fields = {}, options = {}) {
   const { app, petId } = await createAppWithPet(options);
@@ -55,6 +56,7 @@ it('changes nothing when the same visit is saved again', async () => {
 
 it('removes what a later save clears', async () => {
   const { app, saveDraft } = await createAppWithVisit();
+  await saveDraft({});
   const expectedTables = await readAllTables(app);
   await saveDraft({ services: ['bath'], weightKg: 6, rebookingWeekCount: 4 });
 
@@ -119,4 +121,28 @@ it.each([
     status: 'attended',
     services,
   });
+});
+
+it('does not suggest a second vaccine after the first was marked done', async () => {
+  const { app, petId, saveDraft } = await createAppWithVisit({ services: ['vaccination'] });
+  await insertReminderFixture(app, { petId, title: 'Polivalente', dueDate: '2027-02-01' });
+  await app.runWrite(completeReminder, {
+    id: await insertReminderFixture(app, { petId }),
+    dueDate: TODAY,
+  });
+
+  await saveDraft({});
+
+  expect(await app.listRows(careRecords)).toMatchObject([{ title: 'Antirrábica' }]);
+});
+
+it('attends the booking of a pet that arrives for it, and adds no second appointment', async () => {
+  const { app, petId } = await createAppWithPet();
+  await insertAppointmentFixture(app, { petId, start: '2027-01-12T10:30' });
+
+  await app.runWrite(attendNow, petId);
+
+  expect(await app.listRows(appointments)).toMatchObject([
+    { start: '2027-01-12T10:30', status: 'attended' },
+  ]);
 });

@@ -2,6 +2,7 @@ import {
   findLastAppointment,
   findRebooking,
   getAppointment,
+  listPendingAppointmentsInRange,
   updateAppointment,
 } from '@/database/appointments';
 import { findVisitCareRecord } from '@/database/careRecords';
@@ -11,6 +12,7 @@ import {
   upsertWeightMeasurement,
 } from '@/database/weightMeasurements';
 import { DEFAULT_DURATION_MIN, isGroomingService, sortServices } from '@/domain/appointments';
+import { addMinutesToLocalDateTime } from '@/domain/dates';
 import type { Appointment } from '@/domain/entities';
 import {
   calculateRebookingStart,
@@ -112,6 +114,7 @@ export async function saveVisit(context: WriteContext, input: VisitInput): Promi
     notes,
     priceMinorUnits,
     isPaid,
+    hasVisitSummary: true,
   });
   const appointment = await getAppointment(context.connection, appointmentId);
 
@@ -139,4 +142,33 @@ export async function attendWalkIn(context: WriteContext, petId: string): Promis
   });
   await setAppointmentOutcome(context, { appointmentId, outcome: 'attended' });
   return appointmentId;
+}
+
+export interface Arrival {
+  appointmentId: string;
+  isWalkIn: boolean;
+}
+
+const ARRIVAL_WINDOW_MINUTES = 120;
+
+/** Attends the pet's own appointment when it has one around now, rather than adding a second. */
+export async function attendNow(context: WriteContext, petId: string): Promise<Arrival> {
+  const { connection, now } = context;
+  const nearbyAppointments = await listPendingAppointmentsInRange(connection, {
+    start: addMinutesToLocalDateTime(now, -ARRIVAL_WINDOW_MINUTES),
+    end: addMinutesToLocalDateTime(now, ARRIVAL_WINDOW_MINUTES),
+  });
+  const booking = nearbyAppointments.find((appointment) => appointment.petId === petId);
+  if (!booking) return { appointmentId: await attendWalkIn(context, petId), isWalkIn: true };
+  await setAppointmentOutcome(context, { appointmentId: booking.id, outcome: 'attended' });
+  return { appointmentId: booking.id, isWalkIn: false };
+}
+
+export function undoArrival(
+  context: WriteContext,
+  { appointmentId, isWalkIn }: Arrival,
+): Promise<void> {
+  return isWalkIn
+    ? deleteAppointment(context, appointmentId)
+    : setAppointmentOutcome(context, { appointmentId, outcome: 'pending' });
 }

@@ -2,7 +2,10 @@ import { create } from 'zustand';
 
 export interface VisitSheetRequest {
   appointmentId: string;
+  /** A walk-in has no booked services, so the sheet starts by asking for them. */
   isWalkIn?: boolean;
+  /** Called when the sheet closes without saving. */
+  onDismiss?: () => void;
 }
 
 /** A toast outlives its screen, so its request goes to whichever screen has the focus. */

@@ -179,9 +179,9 @@ describe.each([1, 2, 3])('a random sequence with seed %i', (seed) => {
         (row) => row.status === 'pending' && row.start > `${TODAY}T11:30` && isLiving(row),
       );
 
-      expect(alerts.map(({ id, triggerAt }) => `${id} ${triggerAt}`).sort()).toEqual(
+      expect(alerts.map(({ route, triggerAt }) => `${route} ${triggerAt}`).sort()).toEqual(
         expectedRows
-          .map(({ id, start }) => `appointment:${id} ${addMinutesToLocalDateTime(start, -60)}`)
+          .map(({ id, start }) => `/appointments/${id} ${addMinutesToLocalDateTime(start, -60)}`)
           .sort(),
       );
     }

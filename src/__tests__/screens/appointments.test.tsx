@@ -148,7 +148,7 @@ describe('detail', () => {
     await pressControl('Guardar cambios');
 
     expect(app.device.getState().scheduledNotifications).toContainEqual(
-      expect.objectContaining({ id: 'appointment:mia_0', triggerAt: '2027-01-12T20:10' }),
+      expect.objectContaining({ route: '/appointments/mia_0', triggerAt: '2027-01-12T20:10' }),
     );
   });
 

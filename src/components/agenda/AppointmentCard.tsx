@@ -13,6 +13,7 @@ import { Row } from '@/components/common/Row';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { PetFlags } from '@/components/pets/PetFlags';
 import { colorTokens, spaceTokens } from '@/design/tokens';
+import { isUnpaid } from '@/domain/appointments';
 import { getTimePart } from '@/domain/dates';
 import type { AppointmentWithPet } from '@/domain/entities';
 import { useToday } from '@/hooks/useClock';
@@ -25,7 +26,7 @@ interface AppointmentCardProps {
 
 export function AppointmentCard({ appointment }: AppointmentCardProps): ReactElement {
   const { t } = useTranslation();
-  const { id, start, status, services, confirmedAt, priceMinorUnits, isPaid, pet } = appointment;
+  const { id, start, status, services, confirmedAt, pet } = appointment;
   const outcome = describeOutcome(appointment, useToday());
   const label = joinDetails([
     getTimePart(start),
@@ -78,7 +79,7 @@ export function AppointmentCard({ appointment }: AppointmentCardProps): ReactEle
           <ServicePill key={service} service={service} />
         ))}
         <PetFlags pet={pet} />
-        {status === 'attended' && !!priceMinorUnits && !isPaid && (
+        {isUnpaid(appointment) && (
           <Pill tone="warning" icon="cash-outline" label={t('summary.unpaid')} />
         )}
       </Row>

@@ -43,7 +43,7 @@ export function SwipeableAppointment({
             label: t(pet.ownerPhone ? 'messages.whatsApp' : 'owners.noPhone'),
             icon: 'logo-whatsapp',
             tone: 'primary',
-            isDisabled: !pet.ownerPhone,
+            isDisabled: !pet.ownerPhone || pet.deceasedOn !== null,
             onPress: onSendMessage,
           },
           {

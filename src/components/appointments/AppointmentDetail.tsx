@@ -79,13 +79,13 @@ export function AppointmentDetail({ appointment }: AppointmentDetailProps): Reac
           owner={getPetOwner(pet)}
           onPress={() => router.navigate(`/owners/${pet.ownerId}`)}
         />
-        {status === 'pending' && (
+        {status === 'pending' && !pet.deceasedOn && (
           <MessageButton
             label={t('appointments.confirm')}
             draft={buildConfirmationDraft(appointment)}
           />
         )}
-        {status !== 'cancelled' && services.some(isGroomingService) && (
+        {status !== 'cancelled' && !pet.deceasedOn && services.some(isGroomingService) && (
           <MessageButton label={t('messages.names.pickup')} draft={buildPickupDraft(appointment)} />
         )}
       </Card>

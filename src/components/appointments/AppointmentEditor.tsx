@@ -92,7 +92,13 @@ export function AppointmentEditor({
         unit={t('units.minute')}
       />
       <OptionalFields label={t('common.addNotes')} isInitiallyOpen={defaultValues.notes !== ''}>
-        <TextField control={control} name="notes" label={t('common.notes')} multiline />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('common.notes')}
+          caption={t('appointments.notesCaption')}
+          multiline
+        />
       </OptionalFields>
     </FormScreen>
   );

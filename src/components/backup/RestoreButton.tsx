@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ActionButtonProps } from '@/components/common/ActionButton';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { Notice } from '@/components/common/Notice';
 import { ProgressDialog } from '@/components/common/ProgressDialog';
 import { showToast } from '@/components/common/showToast';
 import { useDependencies } from '@/dependencies/DependenciesContext';
-import { useRestoreBackup } from '@/hooks/backup';
+import { useReplacedAtQuery, useRestoreBackup } from '@/hooks/backup';
 import { useProgressAction } from '@/hooks/useProgressAction';
 import { formatDateTime } from '@/i18n/dateFormats';
 import {
@@ -30,6 +31,7 @@ export function RestoreButton({
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const restoreBackup = useRestoreBackup();
+  const { data: replacedAt } = useReplacedAtQuery();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -64,6 +66,14 @@ export function RestoreButton({
           onDismiss={() => setPreview(null)}
         >
           <CountComparison preview={preview} />
+          {source === 'file' && !!replacedAt && (
+            <Notice
+              tone="warning"
+              message={t('backup.preview.replacesKeptData', {
+                dateTime: formatDateTime(replacedAt),
+              })}
+            />
+          )}
         </ConfirmDialog>
       )}
       {errorMessage !== null && (

@@ -49,7 +49,12 @@ export function CareEditor({ petId, record }: CareEditorProps): ReactElement {
   const doseType = DOSE_TYPES.find((candidate) => candidate === type);
 
   function selectType(selectedType: DoseType): void {
+    if (selectedType === type) return;
     setValue('type', selectedType, { shouldDirty: true });
+    if (!record) {
+      setValue('title', '');
+      setValue('lotNumber', '');
+    }
     setValue('intervalDays', String(SUGGESTED_INTERVAL_DAYS[selectedType]));
   }
 

@@ -23,7 +23,7 @@ interface DoseFieldsProps {
   performedOn: LocalDate;
 }
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 7;
 
 export function DoseFields({
   pet,
@@ -52,6 +52,12 @@ export function DoseFields({
     setValue(`${namePrefix}${name}`, value, { shouldDirty: true, shouldValidate: true });
   }
 
+  /** The lot of one product must not pass to another. */
+  function clearSuggestedLot(nextTitle: string): void {
+    const isAnotherTitle = foldText(nextTitle).charAt(0) !== foldText(title).charAt(0);
+    if (title !== '' && isAnotherTitle) setField('lotNumber', '');
+  }
+
   function selectSuggestion(suggestion: CareTitleSuggestion): void {
     setField('title', suggestion.title);
     if (suggestion.intervalDays) setField('intervalDays', String(suggestion.intervalDays));
@@ -64,6 +70,7 @@ export function DoseFields({
           control={control}
           name={`${namePrefix}title`}
           label={t(`care.titleLabels.${type}`)}
+          onChangeText={clearSuggestedLot}
         />
         <TextField
           control={control}

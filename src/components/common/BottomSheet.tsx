@@ -1,7 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
@@ -10,10 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colorTokens, radiusTokens, spaceTokens } from '@/design/tokens';
 import { AppText } from './AppText';
 import { Column } from './Column';
-import { dismissKeyboardAndToast } from './dismissKeyboardAndToast';
 import { goBack } from './goBack';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
+import { SheetScrollView } from './SheetScrollView';
+import { useOverlay } from './useOverlay';
 
 export interface BottomSheetProps {
   title: string;
@@ -44,21 +44,22 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
+  const { isCovered, isScreenFocused } = useOverlay();
   const enterDurationMs = useReducedMotion() ? 1 : ENTER_DURATION_MS;
-
-  useEffect(dismissKeyboardAndToast, []);
 
   return (
     <Portal>
-      <Animated.View exiting={EXIT_ANIMATION} style={styles.host}>
+      <Animated.View exiting={EXIT_ANIMATION} style={styles.host} aria-hidden={isCovered}>
         <Modal
           isVisible
           coverScreen={false}
-          onBackdropPress={onClose}
+          useNativeDriver
+          customBackdrop={
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          }
           // The library consumes the back button even while another screen covers this one.
           onBackButtonPress={isScreenFocused ? onClose : goBack}
-          backdropColor={colorTokens.backdrop}
+
           backdropOpacity={1}
           animationInTiming={enterDurationMs}
           backdropTransitionInTiming={enterDurationMs}
@@ -72,6 +73,7 @@ export function BottomSheet({
             <View
               role="dialog"
               aria-modal
+              onAccessibilityEscape={onClose}
               aria-label={title}
               style={[
                 styles.sheet,
@@ -99,16 +101,7 @@ export function BottomSheet({
                   onPress={onClose}
                 />
               </Row>
-              {layout === 'scroll' ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={sheetStyles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
+              {layout === 'scroll' ? <SheetScrollView>{children}</SheetScrollView> : children}
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>
           </KeyboardAvoidingView>
@@ -118,18 +111,10 @@ export function BottomSheet({
   );
 }
 
-export const sheetStyles = StyleSheet.create({
-  content: {
-    gap: spaceTokens.lg,
-    paddingHorizontal: spaceTokens.lg,
-    paddingTop: spaceTokens.xs,
-    paddingBottom: spaceTokens.md,
-  },
-});
-
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colorTokens.backdrop },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
@@ -138,7 +123,7 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.surface,
   },
   filledSheet: { flex: 1 },
-  header: { padding: spaceTokens.lg, paddingBottom: spaceTokens.md },
+  header: { padding: spaceTokens.lg, paddingBottom: spaceTokens.xs },
   footer: {
     gap: spaceTokens.sm,
     paddingHorizontal: spaceTokens.lg,

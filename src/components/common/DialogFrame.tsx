@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { colorTokens, radiusTokens, spaceTokens } from '@/design/tokens';
 import { AppText } from './AppText';
-import { dismissKeyboardAndToast } from './dismissKeyboardAndToast';
+import { useOverlay } from './useOverlay';
 
 interface DialogFrameProps {
   title: string;
@@ -23,7 +23,9 @@ export function DialogFrame({
 }: DialogFrameProps): ReactElement {
   const { t } = useTranslation();
 
-  useEffect(dismissKeyboardAndToast, []);
+  // In points: on iOS, Paper would apply a percentage to the dialog's own height.
+  const maxHeight = useWindowDimensions().height * 0.8;
+  useOverlay();
 
   return (
     <Portal>
@@ -34,7 +36,12 @@ export function DialogFrame({
         overlayAccessibilityLabel={t('common.closeDialog')}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView
+          style={{ maxHeight }}
+          role="alertdialog"
+          aria-label={title}
+          contentContainerStyle={styles.content}
+        >
           <AppText variant="heading" role="heading">
             {title}
           </AppText>
@@ -50,7 +57,6 @@ export function DialogFrame({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     marginHorizontal: spaceTokens.xl,
     borderRadius: radiusTokens.sheet,
     backgroundColor: colorTokens.surface,

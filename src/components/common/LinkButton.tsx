@@ -13,6 +13,8 @@ export interface LinkButtonProps {
   color?: ColorName;
   /** Sits beside a label: small text, and a touch target that does not make the line taller. */
   isInline?: boolean;
+  /** False keeps a parent's drag gesture from cancelling the press. */
+  cancelable?: boolean;
 }
 
 export function LinkButton({
@@ -21,9 +23,15 @@ export function LinkButton({
   icon,
   color = 'primary',
   isInline,
+  cancelable,
 }: LinkButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.link, isInline && styles.inline]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      cancelable={cancelable}
+      style={[styles.link, isInline && styles.inline]}
+    >
       {icon && <Icon name={icon} size={isInline ? 15 : 18} color={color} />}
       <AppText variant={isInline ? 'label' : 'emphasis'} color={color}>
         {label}

@@ -79,6 +79,7 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={state}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

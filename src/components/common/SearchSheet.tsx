@@ -36,5 +36,5 @@ export function SearchSheet({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spaceTokens.xs, paddingHorizontal: spaceTokens.lg },
+  controls: { gap: spaceTokens.xs, paddingHorizontal: spaceTokens.lg, paddingTop: spaceTokens.sm },
 });

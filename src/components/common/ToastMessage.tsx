@@ -20,7 +20,7 @@ export function ToastMessage({ message, isError, actions = [] }: ToastMessagePro
       gap="md"
       lineGap="none"
       role="alert"
-      aria-live="polite"
+
       style={styles.toast}
       onLayout={(event) => useToastStore.setState({ height: event.nativeEvent.layout.height })}
     >
@@ -38,6 +38,7 @@ export function ToastMessage({ message, isError, actions = [] }: ToastMessagePro
             key={label}
             label={label}
             color="progressOnDark"
+            cancelable={false}
             onPress={() => {
               Toast.hide();
               onPress();

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 interface ToastAction {
@@ -15,5 +16,8 @@ const LONG_DURATION_MS = 7000;
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.isError || options.actions ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  // On Android the keyboard would cover the toast, and VoiceOver has no live regions.
+  Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type: 'message', text1: message, props: options, visibilityTime });
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Column } from '@/components/common/Column';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -65,6 +65,8 @@ export function ContactPicker({ contacts, onExtendAccess }: ContactPickerProps):
   );
 
   function setSelection(changedContacts: ImportableContact[], isSelected: boolean): void {
+    // The keyboard would cover the import button.
+    Keyboard.dismiss();
     setSelectionById({
       ...selectionById,
       ...Object.fromEntries(changedContacts.map(({ id }) => [id, isSelected])),

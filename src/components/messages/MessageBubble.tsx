@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { colorTokens, radiusTokens, spaceTokens } from '@/design/tokens';
 import type { MessageValues } from '@/domain/messages';
 import { useSettings } from '@/hooks/settings';
+import { useToday } from '@/hooks/useClock';
 import { composeMessage } from '@/services/messageTemplates';
 
 interface MessageBubbleProps {
@@ -14,7 +15,9 @@ interface MessageBubbleProps {
 export function MessageBubble({ body, values }: MessageBubbleProps): ReactElement {
   return (
     <View style={styles.bubble}>
-      <AppText testID="messages.preview">{composeMessage(body, values, useSettings())}</AppText>
+      <AppText testID="messages.preview">
+        {composeMessage(body, values, useSettings(), useToday())}
+      </AppText>
     </View>
   );
 }

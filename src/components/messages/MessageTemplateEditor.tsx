@@ -16,6 +16,7 @@ import {
   TEMPLATE_PLACEHOLDER_KEYS,
 } from '@/domain/messages';
 import { useSaveMessageTemplate } from '@/hooks/messages';
+import { useToday } from '@/hooks/useClock';
 import { joinWithAnd } from '@/i18n/listFormats';
 import { getDefaultMessageBodies, type MessageTemplate } from '@/services/messageTemplates';
 import { messageTemplateSchema } from '@/validation/messageTemplateSchema';
@@ -40,6 +41,7 @@ export function MessageTemplateEditor({ template }: MessageTemplateEditorProps):
   const placeholderKeys = TEMPLATE_PLACEHOLDER_KEYS[id];
   const examples = {
     ...t('messages.examples', { returnObjects: true }),
+    date: useToday(),
     services: t(`messages.serviceExamples.${id}`),
   };
   const exampleValues = Object.fromEntries(placeholderKeys.map((key) => [key, examples[key]]));

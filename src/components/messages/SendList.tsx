@@ -81,7 +81,11 @@ export function SendList<Row extends { id: string }>({
                 onPress={() => sendMessage(toRecipient(nextRow).draft)}
               />
             ) : (
-              <Notice tone="success" icon="checkmark-circle" message={t('sendList.finished')} />
+              <Notice
+                tone="success"
+                icon="checkmark-circle"
+                message={t('sendList.finished', { count: totalCount - sentCount })}
+              />
             )}
           </FooterBar>
         )}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureStrip } from '@/components/common/FigureStrip';
@@ -37,6 +38,9 @@ export function OwnerFigures({ overview }: OwnerFiguresProps): ReactElement {
           label: t('summary.unpaid'),
           value: formatPrice(unpaidMinorUnits, region),
           color: unpaidMinorUnits > 0 ? 'danger' : undefined,
+          onPress: overview.unpaidAppointmentId
+            ? () => router.navigate(`/appointments/${overview.unpaidAppointmentId}`)
+            : undefined,
         },
       ]}
     />

@@ -1,6 +1,6 @@
 import type { HistoryEntry } from '@/database/petHistory';
 import { CARE_APPEARANCES, type Appearance } from '@/design/icons';
-import { getAppointmentOutcome } from '@/domain/appointments';
+import { getAppointmentOutcome, isUnpaid } from '@/domain/appointments';
 import { getTimePart, type LocalDate } from '@/domain/dates';
 import type { Region } from '@/domain/regions';
 import { getTreatmentStatus } from '@/domain/treatments';
@@ -30,6 +30,7 @@ export function describeHistoryEntry(
         title: describeServices(services),
         caption: joinDetails([
           outcome,
+          isUnpaid(entry.appointment) && t('summary.unpaid'),
           status === 'pending' && getTimePart(start),
           weightKg !== null && formatWeight(weightKg, region),
           notes,

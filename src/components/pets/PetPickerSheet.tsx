@@ -21,7 +21,7 @@ export function PetPickerSheet({ onSelect, onClose }: PetPickerSheetProps): Reac
 
   function startNewPet(query: string): void {
     if (remainingPetCount === 0) openPaywall('pets');
-    else setNewPetName(capitalizeText(query));
+    else setNewPetName(/^[+\d]/.test(query) ? '' : capitalizeText(query));
   }
 
   if (newPetName !== null)

@@ -32,7 +32,7 @@ export function useReminderCompletion(): ReminderCompletion {
   const singleCompletion = useAsyncAction(
     async (reminder: Reminder) => {
       const completion = await completeReminder(reminder);
-      if (!completion) return;
+      if (!completion) return showToast(t('reminders.alreadyDone'));
       const message = completion.nextDueDate
         ? t('reminders.doneWithNext', { date: formatDate(completion.nextDueDate) })
         : t('reminders.done');

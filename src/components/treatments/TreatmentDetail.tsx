@@ -82,7 +82,7 @@ export function TreatmentDetail({ overview }: TreatmentDetailProps): ReactElemen
       </Card>
       <PetBanner pet={pet} />
       <Column gap="sm">
-        {!suspendedOn && (
+        {!suspendedOn && !pet.deceasedOn && (
           <MessageButton
             label={t('treatments.sendMessage')}
             draft={buildTreatmentDraft(treatment, pet)}

@@ -16,8 +16,7 @@ export function VisitDraftLoader({ request, onClose }: VisitDraftLoaderProps): R
   const { t } = useTranslation();
   const query = useVisitDraftQuery(request.appointmentId);
 
-  if (query.data)
-    return <VisitSheet draft={query.data} isWalkIn={request.isWalkIn} onClose={onClose} />;
+  if (query.data) return <VisitSheet draft={query.data} request={request} onClose={onClose} />;
   if (query.isPending) return null;
   return (
     <BottomSheet title={t('visits.title')} onClose={onClose}>

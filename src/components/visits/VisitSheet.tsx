@@ -16,31 +16,42 @@ import { Row } from '@/components/common/Row';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { spaceTokens } from '@/design/tokens';
 import { DOSE_TYPES } from '@/domain/entities';
-import { getVisitDate } from '@/domain/visits';
+import { getVisitDate, type VisitCareType } from '@/domain/visits';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSaveVisit } from '@/hooks/visits';
 import type { CareResult } from '@/services/careRecords';
 import type { VisitDraft } from '@/services/visitDraft';
+import type { VisitSheetRequest } from '@/stores/visitSheetStore';
 import { PriceField } from './PriceField';
 import { RebookingField } from './RebookingField';
 import { useVisitForm } from './useVisitForm';
 
 interface VisitSheetProps {
   draft: VisitDraft;
-  /** A walk-in has no booked services, so the sheet starts by asking for them. */
-  isWalkIn?: boolean;
+  request: VisitSheetRequest;
   onClose: () => void;
 }
 
-export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): ReactElement {
+export function VisitSheet({ draft, request, onClose }: VisitSheetProps): ReactElement {
   const { t } = useTranslation();
   const { id: appointmentId, pet, notes } = draft.appointment;
   const form = useVisitForm(draft);
   const { control } = form;
   const services = useWatch({ control, name: 'services' });
+  const careErrors = form.formState.errors.care;
   const saveVisit = useSaveVisit();
-  const serviceField = useDisclosure(isWalkIn);
+  const serviceField = useDisclosure(request.isWalkIn);
   const notesField = useDisclosure(notes !== null);
+
+  /** An invalid field stays visible after its service is unticked, or Save would fail silently. */
+  function isCareShown(type: VisitCareType): boolean {
+    return services.includes(type) || careErrors?.[type] !== undefined;
+  }
+
+  function dismissSheet(): void {
+    onClose();
+    request.onDismiss?.();
+  }
 
   function handleSaved(result: CareResult): void {
     onClose();
@@ -56,7 +67,7 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
       form={form}
       onSubmit={(input) => saveVisit({ ...input, appointmentId })}
       onSaved={handleSaved}
-      onClose={onClose}
+      onClose={dismissSheet}
     >
       {serviceField.isOpen && <ServiceField control={control} name="services" />}
       <Grid minCellWidth={130} gap="md">
@@ -70,7 +81,7 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
         <PriceField form={form} />
       </Grid>
       <FormProvider {...form}>
-        {DOSE_TYPES.filter((type) => services.includes(type)).map((type) => (
+        {DOSE_TYPES.filter(isCareShown).map((type) => (
           <View key={type} style={[cardStyles.inset, styles.dose]}>
             <DoseFields
               pet={pet}
@@ -78,9 +89,19 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
               namePrefix={`care.${type}.`}
               performedOn={getVisitDate(draft.appointment)}
             />
+            {type === 'vaccination' && (
+              <LinkButton
+                isInline
+                icon="add"
+                label={t('visits.anotherVaccine')}
+                onPress={() =>
+                  router.navigate({ pathname: '/care-records/new', params: { petId: pet.id } })
+                }
+              />
+            )}
           </View>
         ))}
-        {services.includes('bath') && (
+        {isCareShown('bath') && (
           <NextCareField
             type="bath"
             name="care.bath.intervalDays"
@@ -96,6 +117,7 @@ export function VisitSheet({ draft, isWalkIn, onClose }: VisitSheetProps): React
           label={t('common.notes')}
           multiline
           autoFocus={notes === null}
+          caption={t('appointments.notesCaption')}
         />
       )}
       <Row wrap gap="lg" lineGap="none" style={styles.links}>

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { playSuccessHaptic } from '@/components/common/playSuccessHaptic';
+import { showToast } from '@/components/common/showToast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAttendWalkIn } from '@/hooks/visits';
+import { useAttendNow, useUndoArrival } from '@/hooks/visits';
+import type { Arrival } from '@/services/visits';
 import { openVisitSheet } from '@/stores/visitSheetStore';
 
 interface WalkInButtonProps {
@@ -12,13 +14,20 @@ interface WalkInButtonProps {
 
 export function WalkInButton({ petId }: WalkInButtonProps): ReactElement {
   const { t } = useTranslation();
-  const attendWalkIn = useAttendWalkIn();
+  const attendNow = useAttendNow();
+  const undo = useAsyncAction(useUndoArrival());
+
+  function offerUndo(arrival: Arrival): void {
+    showToast(t('visits.title'), {
+      actions: [{ label: t('common.undo'), onPress: () => undo.run(arrival) }],
+    });
+  }
 
   const walkIn = useAsyncAction(
     async () => {
-      const appointmentId = await attendWalkIn(petId);
+      const arrival = await attendNow(petId);
       playSuccessHaptic();
-      openVisitSheet({ appointmentId, isWalkIn: true });
+      openVisitSheet({ ...arrival, onDismiss: () => offerUndo(arrival) });
     },
     { hasCooldown: true },
   );

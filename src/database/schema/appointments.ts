@@ -24,6 +24,7 @@ export const appointments = sqliteTable(
     isNoShow: integer('is_no_show', { mode: 'boolean' }).notNull().default(false),
     priceMinorUnits: integer('price_minor_units'),
     isPaid: integer('is_paid', { mode: 'boolean' }).notNull().default(false),
+    hasVisitSummary: integer('has_visit_summary', { mode: 'boolean' }).notNull().default(false),
     sourceAppointmentId: text('source_appointment_id').references(
       (): AnySQLiteColumn => appointments.id,
       { onDelete: 'set null' },

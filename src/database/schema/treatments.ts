@@ -11,6 +11,7 @@ export const treatments = sqliteTable(
     startDate: text('start_date').notNull(),
     notes: text('notes'),
     suspendedOn: text('suspended_on'),
+    hasOmittedReminders: integer('has_omitted_reminders', { mode: 'boolean' }).notNull(),
     createdAt: text('created_at').notNull(),
   },
   (table) => [index('treatments_by_pet').on(table.petId, table.startDate)],

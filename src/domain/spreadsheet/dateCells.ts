@@ -63,7 +63,9 @@ function splitDateParts(text: string, order: DateOrder): DateParts | null {
   // The last one, because "mar" can also be the weekday that starts the text.
   const monthNumber = words.map(findMonthNumber).findLast(Boolean);
   if (monthNumber && !third) {
-    if (!second && !isYearFirst) return null;
+    // Excel shows a month as `mar-27`. With the number first, it is a day without a year.
+    if (!second && !isYearFirst)
+      return /^[a-z]+\.?-\d\d$/.test(text) ? [first, String(monthNumber)] : null;
     return isYearFirst
       ? [first, String(monthNumber), second]
       : [second, String(monthNumber), first];

@@ -1,4 +1,5 @@
 import { foldText } from '@/domain/text';
+import { findHeaderRow, joinHeaderRows } from './headerRow';
 import { readHeader, type HeaderMeaning, type ImportField } from './headers';
 
 export interface SheetRow {
@@ -27,27 +28,12 @@ export interface SheetLayout {
   columns: SheetColumn[];
 }
 
-export const HEADER_SEARCH_ROW_COUNT = 30;
 const SAMPLE_COUNT = 3;
+const SPECIES_CELL = /^((perr|gat|canin|felin|conej|lor)[oa]|h[aá]mster|hur[oó]n|ave|tortuga)$/i;
 const HUMAN_SEXES = ['hombre', 'mujer'];
 
 /** The fields that several columns can feed. */
 const REPEATABLE_FIELDS: ImportField[] = ['ownerName', 'phone', 'ownerNotes', 'notes', 'ignored'];
-
-export function countKnownHeaders({ cells }: SheetRow): number {
-  return new Set(cells.map(readHeader).filter(Boolean)).size;
-}
-
-/** One known word is also what a title or a note has, so a table of several columns needs two. */
-function findHeaderRow({ rows }: Sheet): SheetRow | null {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const counts = candidates.map(countKnownHeaders);
-  const bestCount = Math.max(...counts);
-  const isSingleColumn = candidates.every(({ cells }) => cells.filter(Boolean).length === 1);
-  return bestCount >= (isSingleColumn ? 1 : 2)
-    ? (candidates[counts.indexOf(bestCount)] ?? null)
-    : null;
-}
 
 function guessMeaning({ header, samples }: Omit<SheetColumn, 'field'>): HeaderMeaning | null {
   const meaning = readHeader(header);
@@ -58,10 +44,11 @@ function guessMeaning({ header, samples }: Omit<SheetColumn, 'field'>): HeaderMe
     return 'phone';
   if (
     meaning === 'petName' &&
-    samples.filter((sample) => /^(perr|gat|canin|felin)[oa]$/i.test(sample)).length * 2 >
-      samples.length
+    samples.filter((sample) => SPECIES_CELL.test(sample)).length * 2 > samples.length
   )
     return 'species';
+  const isCode = samples.every((sample) => /^\d+$/.test(sample));
+  if (isCode && (meaning === 'petName' || meaning === 'ownerName')) return 'other';
   return meaning;
 }
 
@@ -71,6 +58,7 @@ function resolveField(
 ): ImportField {
   if (meaning === null || meaning === 'other') return 'notes';
   if (meaning === 'surname') return 'ownerName';
+  if (meaning === 'type') return meanings.includes('species') ? 'notes' : 'species';
   if (meaning !== 'name') return meaning;
   if (!meanings.includes('petName')) return 'petName';
   return meanings.includes('ownerName') ? 'notes' : 'ownerName';
@@ -101,16 +89,16 @@ function listSamples(rows: SheetRow[], columnIndex: number): string[] {
 }
 
 export function guessLayout(sheet: Sheet, headerRow = findHeaderRow(sheet)): SheetLayout {
+  const header = headerRow && joinHeaderRows(sheet, headerRow);
   const headerText = headerRow?.cells.join('');
   // A printed list repeats its header on every page.
   const dataRows = sheet.rows.filter(
-    ({ rowNumber, cells }) =>
-      rowNumber > (headerRow?.rowNumber ?? 0) && cells.join('') !== headerText,
+    ({ rowNumber, cells }) => rowNumber > (header?.rowNumber ?? 0) && cells.join('') !== headerText,
   );
   const columnCount = dataRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
   const columns = Array.from({ length: columnCount }, (_, index): SheetColumn => ({
     index,
-    header: headerRow?.cells[index] ?? '',
+    header: header?.cells[index] ?? '',
     samples: listSamples(dataRows, index),
     field: 'notes',
   })).filter(({ samples }) => samples.length > 0);

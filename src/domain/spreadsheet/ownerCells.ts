@@ -31,13 +31,11 @@ export function readOwnerIdentity(
 ): OwnerIdentity {
   const name = row.getText('ownerName');
   const phone = readPhone(row, region);
-  const hasPhoneCell = row.getText('phone') !== '';
+  const hasSameName =
+    row.isEmpty('ownerName') || foldText(name) === foldText(previousOwner?.name ?? '');
+  const hasSamePhone = row.isEmpty('phone') || (phone !== null && phone === previousOwner?.phone);
 
-  if (
-    previousOwner &&
-    (!name || foldText(name) === foldText(previousOwner.name)) &&
-    (!hasPhoneCell || (phone && phone === previousOwner.phone))
-  ) {
+  if (previousOwner && hasSameName && hasSamePhone) {
     if (!name && previousOwner.name !== placeholderName) row.addAssumption('ownerFromAbove');
     return previousOwner;
   }

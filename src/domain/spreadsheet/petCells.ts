@@ -1,6 +1,7 @@
 import { isCatBreed } from '@/domain/breeds';
 import type { LocalDate } from '@/domain/dates';
 import type { Pet, Sex } from '@/domain/entities';
+import { foldText } from '@/domain/text';
 import { detectDateOrder, readDateCell, type DateOrder, type DateReading } from './dateCells';
 import type { ImportField } from './headers';
 import type { SheetLayout } from './layout';
@@ -89,11 +90,13 @@ function readSpeciesAndBreed(
   const breed = row.getText('breed') || null;
   if (!speciesText) {
     row.addAssumption('speciesFromBreed');
-    return { species: breed && isCatBreed(breed) ? 'cat' : 'dog', breed };
+    const isCat = breed && (isCatBreed(breed) || readSpeciesCell(breed, false) === 'cat');
+    return { species: isCat ? 'cat' : 'dog', breed };
   }
 
   if (speciesText.toLowerCase() === 'c' && !hasEnglishInitials) row.addAssumption('initialCIsDog');
   const species = readSpeciesCell(speciesText, hasEnglishInitials);
+  if (species !== 'other' && speciesText.includes(' ')) row.keepInNotes(speciesText, '');
   // For another species, the breed field says which animal it is.
   const namesAnimal = species === 'other' && !/^(otr[oa]s?|other)$/i.test(speciesText);
   return { species, breed: namesAnimal ? `${speciesText} ${breed ?? ''}`.trim() : breed };
@@ -101,10 +104,21 @@ function readSpeciesAndBreed(
 
 function readSex(row: RowReader, { hasGenderedSpecies }: SheetConventions): Sex {
   const sex = row.readValue('sex', readSexCell);
-  if (sex) return sex;
+  if (row.getText('sex')) return sex ?? 'unknown';
+  const statedSex = readSexCell(row.getText('species').split(' ')[1] ?? '');
+  if (statedSex) return statedSex;
   const impliedSex = hasGenderedSpecies ? readSexOfSpeciesCell(row.getText('species')) : null;
   if (impliedSex) row.addAssumption('sexFromSpecies');
   return impliedSex ?? 'unknown';
+}
+
+function readDeceasedOn(row: RowReader, conventions: SheetConventions): LocalDate | null {
+  const text = foldText(row.getText('deceasedOn'));
+  if (/^(no|n|0|falso|false)$/.test(text)) return null;
+  if (!/^(si|s|x|1|yes|verdadero|true|fallecid[oa])$/.test(text))
+    return row.readValue('deceasedOn', (cell) => readPastDate(cell, conventions))?.date ?? null;
+  row.addAssumption('deceasedToday');
+  return conventions.today;
 }
 
 export function readPetCells(
@@ -112,6 +126,12 @@ export function readPetCells(
   name: string,
   conventions: SheetConventions,
 ): ImportedPet {
+  const deceasedOn = readDeceasedOn(row, conventions);
+  const nextVaccination = row.readValue('nextVaccination', (cell) =>
+    readDateCell(cell, conventions.dateOrder ?? 'dayFirst'),
+  );
+  if (nextVaccination?.isEstimated) row.addAssumption('estimatedDate');
+
   return {
     name,
     ...readSpeciesAndBreed(row, conventions),
@@ -122,12 +142,8 @@ export function readPetCells(
       /\d/.test(cell) && !isTruncatedNumber(cell) ? cell : null,
     ),
     warningNote: row.getText('warningNote') || null,
-    deceasedOn:
-      row.readValue('deceasedOn', (cell) => readPastDate(cell, conventions))?.date ?? null,
-    nextVaccinationOn:
-      row.readValue('nextVaccination', (cell) =>
-        readDateCell(cell, conventions.dateOrder ?? 'dayFirst'),
-      )?.date ?? null,
+    deceasedOn,
+    nextVaccinationOn: deceasedOn ? null : (nextVaccination?.date ?? null),
     // Last, so that it includes every cell that could not be read.
     notes: row.takeNotes('notes').join('\n') || null,
   };

@@ -1,9 +1,10 @@
 import type { LocalDate } from '@/domain/dates';
-import type { Owner, Pet } from '@/domain/entities';
+import type { Owner } from '@/domain/entities';
 import type { ReportProgress } from '@/domain/progress';
 import type { Region } from '@/domain/regions';
 import { foldText } from '@/domain/text';
-import type { ImportField } from './headers';
+import { readHeader, type ImportField } from './headers';
+import { areDetailsCompatible, getOwnerKey, getPetKey, mergeNotes, mergePet } from './identity';
 import type { SheetLayout } from './layout';
 import { readOwnerIdentity } from './ownerCells';
 import { detectConventions, readPastDate, readPetCells, type ImportedPet } from './petCells';
@@ -23,10 +24,14 @@ interface ReadOptions {
   today: LocalDate;
   /** The name of an owner or a pet whose cell is empty. */
   placeholderName: string;
+  /** Trufa's own export has one row per pet and nothing else, so no row is merged or skipped. */
+  isOwnExport?: boolean;
 }
 
 const PROGRESS_ROW_COUNT = 100;
-const TOTAL_CELL = /^(sub)?total(es)?\b/i;
+/** A total, a page footer, or a heading such as "Gatos". */
+const DECORATION_ROW =
+  /^((sub)?total(es)?\b[a-z :]*\d{0,6}( [a-z]+)?[\d .,]*|(pagina|impreso|generado)\b.*|perros|gatos)$/;
 const PET_DETAIL_FIELDS: ImportField[] = [
   'species',
   'breed',
@@ -39,46 +44,10 @@ const PET_DETAIL_FIELDS: ImportField[] = [
   'warningNote',
 ];
 
-/** Relatives share a phone, so it takes the name as well to identify an owner. */
-export function getOwnerKey({ name, phone }: Pick<Owner, 'name' | 'phone'>): string {
-  return `${foldText(name)}|${phone}`;
-}
-
-export function getPetKey({ name, species }: Pick<Pet, 'name' | 'species'>): string {
-  return `${foldText(name)}|${species}`;
-}
-
-function mergeNotes(notes: string | null, addedNotes: string[]): string | null {
-  const newNotes = addedNotes.filter((note) => !notes?.includes(note));
-  return [notes, ...newNotes].filter(Boolean).join('\n') || null;
-}
-
-/** Two pets with one name are different animals when their rows contradict each other. */
-function areDetailsCompatible(first: ImportedPet, second: ImportedPet): boolean {
-  const details = ['birthDate', 'microchip', 'breed'] as const;
-  const isSexCompatible =
-    first.sex === second.sex || first.sex === 'unknown' || second.sex === 'unknown';
-  return (
-    isSexCompatible &&
-    details.every(
-      (detail) =>
-        !first[detail] || !second[detail] || foldText(first[detail]) === foldText(second[detail]),
-    )
-  );
-}
-
-/** The later row's values win, as in a log of visits. */
-function mergePet(pet: ImportedPet, laterPet: ImportedPet): void {
-  const knownValues = Object.entries(laterPet).filter(([, value]) => value && value !== 'unknown');
-  Object.assign(pet, Object.fromEntries(knownValues), {
-    notes: mergeNotes(pet.notes, laterPet.notes?.split('\n') ?? []),
-  });
-}
-
 /** Turns the rows of a sheet into owners with their pets. It reads no stored data. */
 export async function readClients(
   layout: SheetLayout,
-  { region, today, placeholderName }: ReadOptions,
+  { region, today, placeholderName, isOwnExport }: ReadOptions,
   reportProgress: ReportProgress,
 ): Promise<ClientList> {
   const conventions = detectConventions(layout, today);
@@ -88,10 +57,20 @@ export async function readClients(
   };
   const createRowReader = createRowReaderFactory(layout.columns, report);
   const ownersByKey = new Map<string, ImportedOwner>();
+  const ownersByName = new Map<string, ImportedOwner>();
+  const extraPetColumns = layout.columns.filter(
+    ({ field, header }) =>
+      field === 'notes' && readHeader(header) === 'petName' && /\d/.test(header),
+  );
   let previousOwner: ImportedOwner | null = null;
 
   function resolveOwner(row: RowReader): ImportedOwner {
-    const identity = readOwnerIdentity(row, previousOwner, region, placeholderName);
+    const namesake =
+      row.isEmpty('phone') && !isOwnExport && ownersByName.get(foldText(row.getText('ownerName')));
+    if (namesake && namesake.phone) row.addAssumption('ownerByName');
+    const identity =
+      namesake ||
+      readOwnerIdentity(row, isOwnExport ? null : previousOwner, region, placeholderName);
     const key = getOwnerKey(identity);
     const owner = ownersByKey.get(key) ?? {
       name: identity.name,
@@ -101,6 +80,7 @@ export async function readClients(
       pets: [],
     };
     ownersByKey.set(key, owner);
+    ownersByName.set(foldText(owner.name), owner);
     previousOwner = owner;
 
     const lastVisit = row.readValue('lastVisit', (cell) => readPastDate(cell, conventions));
@@ -120,14 +100,17 @@ export async function readClients(
     if (!petName) row.reportError('missingPetName', placeholderName);
     const pet = readPetCells(row, petName || placeholderName, conventions);
     const isIdentifiable =
-      pet.name !== placeholderName && (owner.name !== placeholderName || owner.phone !== null);
+      !isOwnExport &&
+      pet.name !== placeholderName &&
+      (owner.name !== placeholderName || owner.phone !== null);
     const samePet =
       isIdentifiable &&
       owner.pets.find(
         (other) => getPetKey(other) === getPetKey(pet) && areDetailsCompatible(other, pet),
       );
     if (samePet) {
-      mergePet(samePet, pet);
+      const visitDate = readPastDate(row.getText('lastVisit'), conventions)?.date;
+      mergePet(samePet, pet, visitDate !== undefined && visitDate !== owner.lastVisitOn);
       row.reportError('repeatedPet', pet.name);
     } else {
       owner.pets.push(pet);
@@ -138,12 +121,16 @@ export async function readClients(
     if (rowIndex % PROGRESS_ROW_COUNT === 0)
       await reportProgress(rowIndex / layout.dataRows.length);
     const row = createRowReader(sheetRow);
-    const filledCells = sheetRow.cells.filter(Boolean);
-    const isTotalRow =
-      TOTAL_CELL.test(filledCells[0] ?? '') &&
-      !filledCells.slice(1).some((cell) => /[a-z]/i.test(cell));
-    if (isTotalRow) row.reportError('skippedRow', filledCells.join(' '));
-    else readRow(row);
+    const rowText = sheetRow.cells.filter(Boolean).join(' ');
+    if (!isOwnExport && row.isEmpty('phone') && DECORATION_ROW.test(foldText(rowText))) {
+      row.reportError('skippedRow', rowText);
+      continue;
+    }
+    readRow(row);
+    for (const { index, header } of extraPetColumns) {
+      const cell = sheetRow.cells[index];
+      if (cell) row.reportError('extraPet', cell, header);
+    }
   }
   return { ...report, owners: [...ownersByKey.values()] };
 }

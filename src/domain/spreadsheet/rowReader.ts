@@ -1,5 +1,5 @@
 import type { DateOrder } from './dateCells';
-import { IMPORT_FIELDS, readHeader, type ImportField } from './headers';
+import { foldHeader, IMPORT_FIELDS, readHeader, type ImportField } from './headers';
 import type { SheetColumn, SheetRow } from './layout';
 import { isBlankCell } from './valueCells';
 
@@ -7,6 +7,9 @@ type Assumption =
   | DateOrder
   | 'ownerFromAbove'
   | 'noOwner'
+  | 'ownerByName'
+  | 'estimatedDate'
+  | 'deceasedToday'
   | 'speciesFromBreed'
   | 'initialCIsDog'
   | 'sexFromSpecies'
@@ -20,6 +23,7 @@ interface ValidationError {
     | 'missingPetName'
     | 'ownerOnly'
     | 'repeatedPet'
+    | 'extraPet'
     | 'skippedRow';
   header: string;
   value: string;
@@ -35,6 +39,8 @@ export interface ImportReport {
 export interface RowReader {
   /** The field's cells, joined. Empty when they are blank. */
   getText(field: ImportField): string;
+  /** True when nothing is written in the field, not even a dash. */
+  isEmpty(field: ImportField): boolean;
   /** The first cell that `parse` accepts. The other cells are kept in the notes. */
   readValue<Value>(
     field: ImportField,
@@ -52,6 +58,10 @@ interface Cell {
   text: string;
 }
 
+function isMobileColumn({ field, header }: SheetColumn): boolean {
+  return field === 'phone' && /movil|cel|whats|wsp|mobile/.test(foldHeader(header));
+}
+
 function formatNote({ header, text }: Cell): string {
   return header ? `${header}: ${text}` : text;
 }
@@ -65,6 +75,10 @@ export function createRowReaderFactory(
     ['notes', 'ownerNotes'].includes(readHeader(column.header) ?? '')
       ? { ...column, header: '' }
       : column,
+  );
+  // Of several phones the first counts, and WhatsApp needs the mobile.
+  labeledColumns.sort(
+    (first, second) => Number(isMobileColumn(second)) - Number(isMobileColumn(first)),
   );
   const columnsByField = new Map(
     IMPORT_FIELDS.map((field) => [
@@ -106,6 +120,7 @@ export function createRowReaderFactory(
           .map(({ text }) => text)
           .join(' ')
           .replace(/\s+/g, ' '),
+      isEmpty: (field) => !columnsByField.get(field)?.some(({ index }) => cells[index]),
       readValue,
       keepInNotes: (text, header) => keptCells.push({ header, text }),
       takeNotes: (field) => [...getCells(field), ...keptCells.splice(0)].map(formatNote),

@@ -75,8 +75,8 @@ export function readAgeCell(cell: string, header: string, today: LocalDate): Loc
 
 export function readSexCell(cell: string): Sex | null {
   const text = foldText(cell);
-  if (/^(m|macho|masc|masculino|male)\b|^♂/.test(text)) return 'm';
-  return /^(h|f|hembra|fem|femenin[oa]|female)\b|^♀/.test(text) ? 'f' : null;
+  if (/^(m|mc|me|macho|masc|masculino|male)\b|^♂/.test(text)) return 'm';
+  return /^(h|hc|he|f|hembra|fem|femenin[oa]|female)\b|^♀/.test(text) ? 'f' : null;
 }
 
 /** `C` is "canino", unless the column has English initials. */
@@ -89,7 +89,7 @@ export function readSpeciesCell(cell: string, hasEnglishInitials: boolean): Spec
 
 /** "Canina" and "felina" agree with "especie", so they say nothing about the animal. */
 export function readSexOfSpeciesCell(cell: string): Sex | null {
-  const [, ending] = /^(?:perr|gat|conej)(?:it)?([oa])$/.exec(foldText(cell)) ?? [];
+  const [, ending] = /^(?:perr|gat|conej)(?:it)?([oa])\b/.exec(foldText(cell)) ?? [];
   if (!ending) return null;
   return ending === 'a' ? 'f' : 'm';
 }

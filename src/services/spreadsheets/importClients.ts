@@ -12,19 +12,14 @@ import { owners, pets, weightMeasurements } from '@/database/schema';
 import { getSettings } from '@/database/settings';
 import type { ServiceDependencies } from '@/dependencies/appDependencies';
 import { joinDateAndTime, toLocalDate } from '@/domain/dates';
-import type { Owner, WeightMeasurement } from '@/domain/entities';
+import type { Owner, Pet, WeightMeasurement } from '@/domain/entities';
 import { scaleProgress, type ReportProgress } from '@/domain/progress';
 import type { Region } from '@/domain/regions';
 import { SUGGESTED_INTERVAL_DAYS } from '@/domain/reminders';
+import { getOwnerKey, getPetKey } from '@/domain/spreadsheet/identity';
 import type { SheetLayout } from '@/domain/spreadsheet/layout';
 import type { ImportedPet } from '@/domain/spreadsheet/petCells';
-import {
-  getOwnerKey,
-  getPetKey,
-  readClients,
-  type ClientList,
-  type ImportedOwner,
-} from '@/domain/spreadsheet/readClients';
+import { readClients, type ClientList, type ImportedOwner } from '@/domain/spreadsheet/readClients';
 import { t } from '@/i18n';
 import { assertQuotaAvailable } from '@/services/planLimits';
 import type { WriteContext } from '@/services/runWrite';
@@ -68,12 +63,20 @@ async function findAdditions(
   connection: Connection,
   clients: ClientList,
 ): Promise<OwnerAddition[]> {
+  const unnamedOwnerKey = getOwnerKey({ name: t('spreadsheets.unnamed'), phone: null });
+
+  /** Without an owner, a name alone does not identify a pet. */
+  function getStoredPetKey(ownerKey: string, pet: Pet | ImportedPet): string {
+    const details = ownerKey === unnamedOwnerKey ? [pet.breed, pet.microchip] : [];
+    return [ownerKey, getPetKey(pet), ...details].join('|');
+  }
+
   const storedOwners = new Map<string, Owner>();
   const unmatchedPetCounts = new Map<string, number>();
   for (const { owner, pet } of await listOwnersWithPets(connection)) {
     const ownerKey = getOwnerKey(owner);
     storedOwners.set(ownerKey, owner);
-    const key = pet && `${ownerKey}|${getPetKey(pet)}`;
+    const key = pet && getStoredPetKey(ownerKey, pet);
     if (key) unmatchedPetCounts.set(key, (unmatchedPetCounts.get(key) ?? 0) + 1);
   }
 
@@ -81,7 +84,7 @@ async function findAdditions(
     const ownerKey = getOwnerKey(owner);
     const newPets: ImportedPet[] = [];
     for (const pet of owner.pets) {
-      const key = `${ownerKey}|${getPetKey(pet)}`;
+      const key = getStoredPetKey(ownerKey, pet);
       const unmatchedCount = unmatchedPetCounts.get(key) ?? 0;
       if (unmatchedCount > 0) unmatchedPetCounts.set(key, unmatchedCount - 1);
       else newPets.push(pet);
@@ -111,6 +114,9 @@ export async function previewImport(
       region,
       today: toLocalDate(clock.getCurrentDate()),
       placeholderName: t('spreadsheets.unnamed'),
+      isOwnExport:
+        layout.headerRow?.cells.join() ===
+        t('spreadsheets.export.petHeaders', { returnObjects: true }).join(),
     },
     reportProgress,
   );
@@ -148,6 +154,7 @@ export async function importClients(
     const { name, phone, notes, lastVisitOn } = owner;
     const ownerId = storedOwner?.id ?? createId();
     const lastVisitAt = lastVisitOn && joinDateAndTime(lastVisitOn, '00:00');
+    const ownerIndexColumns = buildOwnerIndexColumns(owner);
     if (!storedOwner) {
       ownerRows.push({
         id: ownerId,
@@ -159,7 +166,7 @@ export async function importClients(
         lastVisitStart: lastVisitAt,
         importedLastVisitAt: lastVisitAt,
         lastContactedAt: null,
-        ...buildOwnerIndexColumns(owner),
+        ...ownerIndexColumns,
       });
     } else if (lastVisitAt && lastVisitAt > (storedOwner.lastVisitAt ?? '')) {
       previousOwners.push(storedOwner);
@@ -173,7 +180,7 @@ export async function importClients(
         id: petId,
         ownerId,
         createdAt: now,
-        ...buildPetIndexColumns(pet, owner),
+        ...buildPetIndexColumns(pet, ownerIndexColumns),
       });
       if (weightKg)
         weights.push({ id: createId(), petId, measuredOn: today, weightKg, appointmentId: null });

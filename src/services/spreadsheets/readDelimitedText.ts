@@ -1,16 +1,18 @@
 import Papa from 'papaparse';
 import { FileRejectedError } from '@/domain/errors';
-import {
-  countKnownHeaders,
-  HEADER_SEARCH_ROW_COUNT,
-  type SheetRow,
-} from '@/domain/spreadsheet/layout';
+import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from '@/domain/spreadsheet/headerRow';
+import type { SheetRow } from '@/domain/spreadsheet/layout';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
+/** Some programs write `="0123"` so that Excel keeps a number as text. */
+function cleanCell(cell = ''): string {
+  return cell.trim().replace(/^="(\+?\d*)"$/, '$1');
+}
+
 export function toSheetRows(table: string[][]): SheetRow[] {
   return table
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map((cell) => cell.trim()) }))
+    .map((cells, index) => ({ rowNumber: index + 1, cells: Array.from(cells, cleanCell) }))
     .filter(({ cells }) => cells.some(Boolean));
 }
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { utils, write } from '@e965/xlsx';
 import expectedReadings from '@/__tests__/cases/spreadsheets/expected.json';
 import { previewFile } from '@/__tests__/support/files';
-import { createTestApp } from '@/__tests__/support/testApp';
+import { createTestApp, TODAY } from '@/__tests__/support/testApp';
 import { updateSettings } from '@/database/settings';
 import { hasField } from '@/domain/spreadsheet/layout';
 import { buildPickedFile } from '@dev/fakes/pickedFile';
@@ -91,6 +91,18 @@ it('reports an unreadable cell with its row number, and keeps it in the notes', 
   });
 });
 
+it('does not give the pet of an unknown owner to the owner above', async () => {
+  expect((await readFile('Mascota;Dueño\nToby;Ana\nMichi;Desconocido')).pets[1].ownerName).toBe(
+    'Sin nombre',
+  );
+});
+
+it('reports a second pet in the same row', async () => {
+  expect(
+    (await readFile('Dueño;Mascota 1;Mascota 2\nAna;Toby;Luna')).validationErrors,
+  ).toMatchObject([{ reason: 'extraPet', value: 'Luna' }]);
+});
+
 it('says when it reads dates month first', async () => {
   const { pets, assumptions } = await readFile('Pet,DOB\nToby,04/03/2021\nLuna,11/20/2024');
 
@@ -100,6 +112,52 @@ it('says when it reads dates month first', async () => {
 
 it.each([
   ['"Perro" alone as no sex', 'Mascota;Especie\nLuna;Perro', { sex: 'unknown' }],
+  [
+    'only the name column as the owner',
+    'Cliente;Mascota;Saldo cliente;Veterinario responsable\nAna;Toby;20;Dra. Soto',
+    { ownerName: 'Ana' },
+  ],
+  [
+    'a header of two rows',
+    'Propietario;;Mascota;\nNombre;Teléfono;Nombre;Raza\nAna;612345678;Toby;Beagle',
+    { ownerName: 'Ana', name: 'Toby' },
+  ],
+  [
+    'past a title that holds known words',
+    'Pacientes;Tel. 915551234;Fecha: 05/01/2027\nDueño;Telf.;Mascota\nAna;612345678;Toby',
+    { ownerPhone: '+34612345678' },
+  ],
+  [
+    'the mobile before the landline',
+    'Mascota;Teléfono fijo;Móvil\nToby;915551234;612345678',
+    { ownerPhone: '+34612345678' },
+  ],
+  [
+    'the name beside a patient code',
+    'Paciente;Nombre;Propietario\n1001;Toby;Ana',
+    { name: 'Toby' },
+  ],
+  ['the sex written after the species', 'Mascota;Especie\nLuna;Perro hembra', { sex: 'f' }],
+  [
+    'no reminder for a deceased pet',
+    'Mascota;Fallecido;Próxima vacuna\nRex;Sí;1/3/2027',
+    { deceasedOn: TODAY, nextVaccinationOn: null },
+  ],
+  [
+    'the newest row of a log of visits',
+    'Dueño;Mascota;Peso;Última visita\nAna;Toby;20;1/3/2026\nAna;Toby;5;1/3/2025',
+    { weightKg: 20 },
+  ],
+  [
+    'no pet from a heading or a page footer',
+    'Mascota;Dueño\nPERROS\nToby;Ana\nPágina 1 de 1\nTotal;1 paciente',
+    { name: 'Toby' },
+  ],
+  [
+    'HTML entities',
+    '<table><tr><td>Due&ntilde;o</td><td>Mascota</td></tr><tr><td>Ana</td><td>Le&oacute;n</td></tr></table>',
+    { ownerName: 'Ana', name: 'León' },
+  ],
   ['a cat breed as a cat', 'Mascota;Raza\nMía;siames', { species: 'cat' }],
   [
     'another species into the breed',

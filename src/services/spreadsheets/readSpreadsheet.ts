@@ -29,6 +29,16 @@ function decodeText(bytes: Uint8Array): string {
   );
 }
 
+const COMBINING_MARKS: Record<string, string> = { acute: '\u0301', tilde: '\u0303', uml: '\u0308' };
+
+/** The workbook library leaves the HTML entities of Spanish letters, such as `&ntilde;`, undecoded. */
+function decodeAccentEntities(html: string): string {
+  return html.replace(
+    /&([a-z])(acute|tilde|uml);/gi,
+    (_entity, letter, mark) => letter + COMBINING_MARKS[mark.toLowerCase()],
+  );
+}
+
 function isLegacyWorkbook(bytes: Uint8Array): boolean {
   return bytes[0] === 0xd0 && bytes[1] === 0xcf;
 }
@@ -58,7 +68,7 @@ async function parseSheets(name: string, bytes: Uint8Array): Promise<Sheet[]> {
   if (text.includes('\0') || text.startsWith('%PDF'))
     throw new FileRejectedError('notSpreadsheet', 'file is binary');
   return /^\s*<(\?xml|!doctype|html|table|meta)/i.test(text)
-    ? parseWorkbook(text.trim())
+    ? parseWorkbook(decodeAccentEntities(text.trim()))
     : [{ name, rows: readDelimitedText(text) }];
 }
 

@@ -38,7 +38,7 @@ export function FieldFrame({
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.frame}>
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" style={styles.heading}>
         <AppText variant="label">{label}</AppText>
         {action && <LinkButton {...action} isInline />}
       </Row>
@@ -53,4 +53,8 @@ export function FieldFrame({
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: 6 } });
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  // Keeps the lower part of the action's touch target above the control.
+  heading: { zIndex: 1, pointerEvents: 'box-none' },
+});

@@ -1,11 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ScrollView } from 'react-native';
-import { BottomSheet, sheetStyles, type BottomSheetProps } from '@/components/common/BottomSheet';
+import { BottomSheet, type BottomSheetProps } from '@/components/common/BottomSheet';
+import { SheetScrollView } from '@/components/common/SheetScrollView';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormSubmission, type FormSubmissionOptions } from '@/hooks/useFormSubmission';
 import { DiscardDialog } from './DiscardDialog';
-import { FormBody } from './FormBody';
 import { LeaveGuard } from './LeaveGuard';
 import { SubmitButton } from './SubmitButton';
 
@@ -27,7 +26,6 @@ export function FormSheet<Values extends FieldValues, Output, Result>({
 }: FormSheetProps<Values, Output, Result>): ReactElement {
   const submission = useFormSubmission({ form, onSubmit, onSaved });
   const discardDialog = useDisclosure();
-  const scrollViewRef = useRef<ScrollView>(null);
 
   return (
     <>
@@ -37,15 +35,7 @@ export function FormSheet<Values extends FieldValues, Output, Result>({
         onClose={submission.isDirty ? discardDialog.open : onClose}
         footer={<SubmitButton label={submitLabel} submission={submission} />}
       >
-        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-          <FormBody
-            scrollViewRef={scrollViewRef}
-            submitCount={submission.submitCount}
-            style={sheetStyles.content}
-          >
-            {children}
-          </FormBody>
-        </ScrollView>
+        <SheetScrollView submitCount={submission.submitCount}>{children}</SheetScrollView>
       </BottomSheet>
       {discardDialog.isOpen && (
         <DiscardDialog onDiscard={onClose} onDismiss={discardDialog.close} />

@@ -69,7 +69,7 @@ export function PresetNumberField<Values extends FieldValues, Output>({
           inputMode="numeric"
           autoFocus={isTyping}
           selectTextOnFocus
-          onChange={() => setIsTyping(true)}
+          onChangeText={() => setIsTyping(true)}
         />
       )}
     </Column>

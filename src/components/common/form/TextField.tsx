@@ -43,7 +43,10 @@ export function TextField<Values extends FieldValues, Output>({
           placeholderTextColor={colorTokens.neutral}
           {...inputProps}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => {
+            field.onChange(text);
+            inputProps.onChangeText?.(text);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[fieldStyles.input, inputProps.multiline && styles.multiline, inputProps.style]}

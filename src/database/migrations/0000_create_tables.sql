@@ -11,6 +11,7 @@ CREATE TABLE `appointments` (
 	`is_no_show` integer DEFAULT false NOT NULL,
 	`price_minor_units` integer,
 	`is_paid` integer DEFAULT false NOT NULL,
+	`has_visit_summary` integer DEFAULT false NOT NULL,
 	`source_appointment_id` text,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade,
@@ -179,6 +180,7 @@ CREATE TABLE `treatments` (
 	`start_date` text NOT NULL,
 	`notes` text,
 	`suspended_on` text,
+	`has_omitted_reminders` integer NOT NULL,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade
 );
