@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type { Connection } from '@/database/createDatabase';
 import { useDependencies } from '@/dependencies/DependenciesContext';
+import { useVisibilityCheck } from './useVisibleQueries';
 
 export interface DatabaseQueryOptions {
   /** Shows the previous result while a new key loads, instead of a placeholder. */
@@ -22,6 +23,7 @@ export function useDatabaseQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => database.runQuery(query),
+    enabled: useVisibilityCheck(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -9,6 +9,7 @@ import type { Connection } from '@/database/createDatabase';
 import { PAGE_ROW_COUNT, type Page } from '@/database/paging';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import type { DatabaseQueryOptions } from './useDatabaseQuery';
+import { useVisibilityCheck } from './useVisibleQueries';
 
 export interface PagedRows<Row> {
   rows: Row[];
@@ -33,6 +34,7 @@ export function usePagedQuery<Row>(
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, offset) =>
       lastPage.length < PAGE_ROW_COUNT ? null : offset + PAGE_ROW_COUNT,
+    enabled: useVisibilityCheck(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
   const rows = useMemo(() => data?.pages.flat() ?? [], [data]);

@@ -17,8 +17,8 @@ export function useServiceMutation<Input, Result>(
     mutationFn: (input: Input) => service(dependencies, input),
     // Nothing here is awaited, so a failed refresh is never reported as a failed save.
     onSuccess: () => {
-      // An inactive query would hand its stale result to the next form as default values.
-      queryClient.removeQueries({ type: 'inactive' });
+      // An unused query would hand its stale result to the next form as default values.
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
       void queryClient.invalidateQueries();
       void rescheduleNotifications(dependencies);
     },

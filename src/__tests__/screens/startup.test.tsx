@@ -20,14 +20,14 @@ it('opens the same data after a failed start is retried', async () => {
   expect(getControl('Mascotas: 1')).toBeOnTheScreen();
 });
 
-it.each(['Agenda', 'Mascotas', 'Recordatorios'])(
+it.each(['/agenda', '/pets', '/reminders'])(
   'shows a failed query in %s as an error, not as an empty list',
-  async (tabName) => {
+  async (url) => {
     const { app } = await createAppWithPet();
-    await renderRoute('/', app);
+    await app.driver.executeStatement('drop table pet_photos', []);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 
-    app.device.setState({ storage: 'unreadable' });
-    await pressControl(tabName, 'tab');
+    await renderRoute(url, app);
 
     expect(screen.getByText('No se pudo cargar')).toBeOnTheScreen();
   },

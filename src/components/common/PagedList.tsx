@@ -19,6 +19,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
   scrollResetKey?: string;
 }
 
+/** How far beyond the screen rows are mounted, in points. */
+const DRAW_DISTANCE = 200;
 const SCROLL_ANCHORING = { disabled: true };
 
 export function PagedList<Item extends { id: string }>({
@@ -79,6 +81,7 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={state}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

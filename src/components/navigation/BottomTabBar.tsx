@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarButton } from '@/components/common/BarButton';
@@ -15,6 +15,8 @@ const TABS = [
 ] as const;
 
 const FLOATING_MIN_WIDTH = 400;
+const PRELOADED_TABS = ['agenda', 'pets'];
+const PRELOAD_DELAY_MS = 800;
 
 export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +26,17 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
   const placement = isFloating
     ? [styles.floating, { marginBottom: Math.max(insets.bottom, spaceTokens.md) }]
     : [styles.docked, { paddingBottom: insets.bottom }];
+
+  // Mounts the two busiest tabs shortly after launch, so that their first tap is fast.
+  const preloadTabs = useEffectEvent(() =>
+    PRELOADED_TABS.filter((name) => name !== selectedName).forEach((name) =>
+      navigation.preload(name),
+    ),
+  );
+  useEffect(() => {
+    const timer = setTimeout(preloadTabs, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View role="tablist" style={[styles.bar, placement]}>
