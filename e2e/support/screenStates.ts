@@ -75,6 +75,7 @@ export const SCREEN_STATES = {
   'pet-form-photo': ['/pets/new', 'Añadir foto', 'Tomar una foto', 'Cambiar foto'],
   'pet-form-owner-picker': ['/pets/new', /^Dueño/],
   'pet-form-new-owner': ['/pets/new', 'Nuevo dueño', { Teléfono: '612345600' }],
+  'pet-form-contact': ['/pets/new', 'Nuevo dueño', 'Importar de contactos'],
   weights: ['/pets/toby/weights'],
   'weight-form': ['/pets/toby/weights', /^12,4 kg/],
   owners: ['/pets?list=owners'],

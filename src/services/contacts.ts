@@ -2,7 +2,7 @@ import { insertOwner, listOwnersByPhone } from '@/database/owners';
 import type { PhoneContact } from '@/dependencies/contactReader';
 import { normalizePhoneNumber } from '@/domain/phoneNumbers';
 import type { Region } from '@/domain/regions';
-import { buildSearchText, buildSortKey } from '@/domain/text';
+import { buildSearchText, buildSortKey, splitSearchTerms } from '@/domain/text';
 import type { WriteContext } from './runWrite';
 
 export interface ImportableContact {
@@ -42,6 +42,11 @@ export function listImportableContacts(
       };
     })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+}
+
+export function searchContacts(contacts: ImportableContact[], query: string): ImportableContact[] {
+  const terms = splitSearchTerms(query);
+  return contacts.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
 }
 
 /** Skips a contact whose phone already belongs to an owner. */

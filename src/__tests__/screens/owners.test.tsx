@@ -95,6 +95,20 @@ describe('contacts', () => {
     expect(screen.getByText('4 dueños importados · 1 ya existía')).toBeOnTheScreen();
   });
 
+  it('creates the owner of a new pet from one contact', async () => {
+    const app = await createTestApp();
+    await renderRoute('/pets/new', app);
+
+    await pressControl('Nuevo dueño');
+    await pressControl('Importar de contactos');
+    await pressControl(/^Zoe Campos/);
+    await pressControl('Guardar dueño');
+
+    expect(await app.listRows(owners)).toMatchObject([
+      { name: 'Zoe Campos', phone: '+34611223303' },
+    ]);
+  });
+
   it('lists more contacts after limited access is extended', async () => {
     await renderDemo('/owners/contacts', { contacts: 'limited' });
 

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Column } from '@/components/common/Column';
-import { EmptyState } from '@/components/common/EmptyState';
 import { FooterBar } from '@/components/common/FooterBar';
 import { LinkButton } from '@/components/common/LinkButton';
-import { NoResultsState } from '@/components/common/NoResultsState';
 import { Notice } from '@/components/common/Notice';
 import { openTab } from '@/components/common/openTab';
 import { OptionRow } from '@/components/common/OptionRow';
@@ -18,13 +16,17 @@ import { TopBar } from '@/components/common/TopBar';
 import { RegionLink } from '@/components/settings/RegionLink';
 import type { PhoneContact } from '@/dependencies/contactReader';
 import { spaceTokens } from '@/design/tokens';
-import { splitSearchTerms } from '@/domain/text';
 import { useImportContacts } from '@/hooks/contacts';
 import { useSettings } from '@/hooks/settings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { describePhone } from '@/i18n/descriptions';
 import { joinDetails } from '@/i18n/listFormats';
-import { listImportableContacts, type ImportableContact } from '@/services/contacts';
+import {
+  listImportableContacts,
+  searchContacts,
+  type ImportableContact,
+} from '@/services/contacts';
+import { NoContactsState } from './NoContactsState';
 
 interface ContactPickerProps {
   contacts: PhoneContact[];
@@ -43,10 +45,7 @@ export function ContactPicker({ contacts, onExtendAccess }: ContactPickerProps):
     () => listImportableContacts(contacts, region),
     [contacts, region],
   );
-  const terms = splitSearchTerms(query);
-  const rows = importableContacts.filter(({ searchText }) =>
-    terms.every((term) => searchText.includes(term)),
-  );
+  const rows = searchContacts(importableContacts, query);
   const selectedContacts = importableContacts.filter(({ id }) => selectionById[id]);
   const areAllRowsSelected = rows.every(({ id }) => selectionById[id]);
 
@@ -116,17 +115,7 @@ export function ContactPicker({ contacts, onExtendAccess }: ContactPickerProps):
         list={{ rows }}
         scrollResetKey={query}
         renderRow={renderContact}
-        emptyState={
-          query ? (
-            <NoResultsState query={query} />
-          ) : (
-            <EmptyState
-              appearance={{ icon: 'people', tone: 'primary' }}
-              title={t('contacts.empty.title')}
-              message={t('contacts.empty.message')}
-            />
-          )
-        }
+        emptyState={<NoContactsState query={query} />}
       />
       <FooterBar>
         <ActionButton

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { goBack } from '@/components/common/goBack';
 import { showToast } from '@/components/common/showToast';
-import { ContactImportButton } from '@/components/contacts/ContactImportButton';
+import { ContactAccessButton } from '@/components/contacts/ContactAccessButton';
 import type { Owner } from '@/domain/entities';
 import { useSaveOwner } from '@/hooks/owners';
 import { OwnerFields } from './OwnerFields';
@@ -34,7 +34,7 @@ export function OwnerEditor({ owner }: OwnerEditorProps): ReactElement {
       onSubmit={(input) => saveOwner({ ...input, id: owner?.id })}
       onSaved={handleSaved}
     >
-      {!owner && <ContactImportButton />}
+      {!owner && <ContactAccessButton onGranted={() => router.navigate('/owners/contacts')} />}
       <OwnerFields
         form={form}
         ownerId={owner?.id}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
@@ -7,8 +6,12 @@ import type { ContactPermission } from '@/dependencies/contactReader';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
+interface ContactAccessButtonProps {
+  onGranted: () => void;
+}
+
 /** Asks for permission first, so that a refusal leaves the user on the form, with an explanation. */
-export function ContactImportButton(): ReactElement {
+export function ContactAccessButton({ onGranted }: ContactAccessButtonProps): ReactElement {
   const { t } = useTranslation();
   const { contactReader, systemSettings } = useDependencies();
   const [permission, setPermission] = useState<ContactPermission>();
@@ -16,7 +19,7 @@ export function ContactImportButton(): ReactElement {
   const request = useAsyncAction(async () => {
     const result = await contactReader.requestPermission();
     setPermission(result);
-    if (result === 'granted' || result === 'limited') router.navigate('/owners/contacts');
+    if (result === 'granted' || result === 'limited') onGranted();
   });
 
   return (
