@@ -25,7 +25,7 @@ export function GestureButton({
   children,
 }: GestureButtonProps): ReactElement {
   return (
-    <RectButton enabled={!isDisabled} onPress={() => onPress()} style={style}>
+    <RectButton role="none" enabled={!isDisabled} onPress={() => onPress()} style={style}>
       <View
         accessible
         role={isChecked === undefined ? 'button' : 'radio'}
