@@ -8,6 +8,7 @@ import { createFakeDependencies } from '@dev/fakes/createFakeDependencies';
 import { TextDateTimePicker } from '@dev/fakes/TextDateTimePicker';
 import { createBrowserFileGateway } from './browserFileGateway';
 import { BrowserLayout } from './BrowserLayout';
+import { emulateBackButton } from './emulateBackButton';
 
 const OPTIONS_KEY = 'trufa.devOptions';
 
@@ -23,6 +24,7 @@ function takeUrlOptions(): DevOptions {
 export function createBrowserHost(): DevHost {
   // The player would otherwise load its WebAssembly from a CDN.
   setWasmUrl(Asset.fromModule(lottiePlayerWasm).uri);
+  emulateBackButton();
 
   const fakes = createFakeDependencies(createExpoSqlDriver(DEV_DATABASE_NAME));
   const initialOptions: DevOptions = {
