@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 import { createAppWithPet } from '@/__tests__/support/fixtures';
 import {
   fillFields,
@@ -8,6 +9,7 @@ import {
   pressTwice,
   renderDemo,
   renderRoute,
+  waitUntilIdle,
 } from '@/__tests__/support/screens';
 import { createTestApp } from '@/__tests__/support/testApp';
 import { countPets, findPet } from '@/database/pets';
@@ -192,6 +194,19 @@ describe('weights', () => {
     await pressControl('Volver');
 
     expect(getControl('Peso: 13 kg')).toBeOnTheScreen();
+  });
+
+  it('starts the pet form from a weight saved while another screen held the pet', async () => {
+    await renderDemo('/pets/toby/weights');
+    await act(async () => router.push('/pets/toby'));
+    await waitUntilIdle();
+    await pressControl('Atender ahora');
+    await fillFields({ Peso: '13' });
+    await pressControl('Guardar en el historial');
+
+    await pressControl('Editar mascota');
+
+    expect(screen.getByDisplayValue('13')).toBeOnTheScreen();
   });
 
   it('corrects a weight in place', async () => {

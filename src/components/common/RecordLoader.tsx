@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ListPlaceholder } from './ListPlaceholder';
 import { NotFoundState } from './NotFoundState';
 import { QueryContent } from './QueryContent';
 import { StackScreen } from './StackScreen';
@@ -16,11 +17,17 @@ export function RecordLoader<Data>({
   query,
   children,
 }: RecordLoaderProps<Data>): ReactElement {
+  // A covered screen can hold an outdated result, which a form would take as its default values.
+  const [wasStaleOnMount] = useState(query.isStale);
+  const isCurrent = !wasStaleOnMount || query.isFetchedAfterMount;
+
   // Data outranks a failed refetch, which must not unmount a form that holds input.
-  if (query.data) return children(query.data);
+  if (query.data && isCurrent) return children(query.data);
   return (
     <StackScreen title={title}>
-      <QueryContent query={query}>{() => <NotFoundState />}</QueryContent>
+      <QueryContent query={query}>
+        {() => (isCurrent ? <NotFoundState /> : <ListPlaceholder />)}
+      </QueryContent>
     </StackScreen>
   );
 }
