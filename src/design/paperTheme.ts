@@ -1,15 +1,16 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colorTokens, fontFamilies } from './tokens';
 
 const { primary, primarySoft, surface, text, neutral } = colorTokens;
 
+// Paper's Babel plugin cannot resolve the name `MD3LightTheme`, and would bundle every component.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary,
     primaryContainer: primarySoft,
     onPrimaryContainer: primary,
