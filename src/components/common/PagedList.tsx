@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizeTokens, spaceTokens } from '@/design/tokens';
 import type { PagedRows } from '@/hooks/usePagedQuery';
@@ -38,6 +43,22 @@ export function PagedList<Item extends { id: string }>({
 
   useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
+  // With a stable `renderRow`, FlashList renders only the rows whose item changed.
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
+      <View style={styles.row}>
+        {isGrouped ? (
+          <GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
+            {renderRow(item, index)}
+          </GroupedCell>
+        ) : (
+          renderRow(item, index)
+        )}
+      </View>
+    ),
+    [isGrouped, renderRow, rows.length],
+  );
+
   const hasRows = status === 'success' && rows.length > 0;
   const state = (
     <View style={styles.state}>
@@ -66,17 +87,7 @@ export function PagedList<Item extends { id: string }>({
       data={hasRows ? rows : []}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
-      renderItem={({ item, index }) => (
-        <View style={styles.row}>
-          {isGrouped ? (
-            <GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
-              {renderRow(item, index)}
-            </GroupedCell>
-          ) : (
-            renderRow(item, index)
-          )}
-        </View>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header ?? <View style={styles.topSpace} />}
       ListEmptyComponent={state}
       onEndReached={list.loadMore}

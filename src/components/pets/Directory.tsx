@@ -24,6 +24,14 @@ interface DirectoryProps {
   focusesSearch?: boolean;
 }
 
+function openPet(petId: string): void {
+  router.navigate(`/pets/${petId}`);
+}
+
+function openOwner(ownerId: string): void {
+  router.navigate(`/owners/${ownerId}`);
+}
+
 /** The searchable lists of pets and of owners. */
 export function Directory({
   title,
@@ -52,17 +60,9 @@ export function Directory({
         />
       </HeaderPanel>
       {listName === 'pets' ? (
-        <PetList
-          query={query}
-          emptyState={<FirstPetState />}
-          onSelect={(petId) => router.navigate(`/pets/${petId}`)}
-        />
+        <PetList query={query} emptyState={<FirstPetState />} onSelect={openPet} />
       ) : (
-        <OwnerList
-          query={query}
-          emptyState={<FirstOwnerState />}
-          onSelect={(ownerId) => router.navigate(`/owners/${ownerId}`)}
-        />
+        <OwnerList query={query} emptyState={<FirstOwnerState />} onSelect={openOwner} />
       )}
       {!focusesSearch && counts?.[listName] !== 0 && (
         <AddButton

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { NoResultsState } from '@/components/common/NoResultsState';
 import { PagedList } from '@/components/common/PagedList';
+import type { PetListRow } from '@/database/pets';
 import { usePetListQuery } from '@/hooks/pets';
 import { PetListItem } from './PetListItem';
 
@@ -18,14 +19,19 @@ export function PetList({
   onSelect,
 }: PetListProps): ReactElement {
   const list = usePetListQuery(query, { includesDeceased });
+  const renderPet = useCallback(
+    (pet: PetListRow) => (
+      <PetListItem pet={pet} isInTreatment={pet.isInTreatment} onPress={() => onSelect(pet.id)} />
+    ),
+    [onSelect],
+  );
+
   return (
     <PagedList
       isGrouped
       list={list}
       scrollResetKey={query}
-      renderRow={(pet) => (
-        <PetListItem pet={pet} isInTreatment={pet.isInTreatment} onPress={() => onSelect(pet.id)} />
-      )}
+      renderRow={renderPet}
       emptyState={query ? <NoResultsState query={query} /> : emptyState}
     />
   );
