@@ -9,6 +9,7 @@ import type { SheetLayout } from './layout';
 import { readOwnerIdentity } from './ownerCells';
 import { detectConventions, readPastDate, readPetCells, type ImportedPet } from './petCells';
 import { createRowReaderFactory, type ImportReport, type RowReader } from './rowReader';
+import { isBlankCell } from './valueCells';
 
 export interface ImportedOwner extends Pick<Owner, 'name' | 'phone' | 'notes'> {
   lastVisitOn: LocalDate | null;
@@ -32,6 +33,8 @@ const PROGRESS_ROW_COUNT = 100;
 /** A total, a page footer, or a heading such as "Gatos". */
 const DECORATION_ROW =
   /^((sub)?total(es)?\b[a-z :]*\d{0,6}( [a-z]+)?[\d .,]*|(pagina|impreso|generado)\b.*|perros|gatos)$/;
+/** A row of sums, which can also add up the phone column. */
+const SUM_ROW = /^(sub)?total(es)?:?[\d .,]*$/;
 const PET_DETAIL_FIELDS: ImportField[] = [
   'species',
   'breed',
@@ -43,6 +46,10 @@ const PET_DETAIL_FIELDS: ImportField[] = [
   'nextVaccination',
   'warningNote',
 ];
+
+function isDecorationRow(row: RowReader, foldedText: string): boolean {
+  return SUM_ROW.test(foldedText) || (row.isEmpty('phone') && DECORATION_ROW.test(foldedText));
+}
 
 /** Turns the rows of a sheet into owners with their pets. It reads no stored data. */
 export async function readClients(
@@ -120,9 +127,10 @@ export async function readClients(
   for (const [rowIndex, sheetRow] of layout.dataRows.entries()) {
     if (rowIndex % PROGRESS_ROW_COUNT === 0)
       await reportProgress(rowIndex / layout.dataRows.length);
+    if (!isOwnExport && sheetRow.cells.every(isBlankCell)) continue;
     const row = createRowReader(sheetRow);
     const rowText = sheetRow.cells.filter(Boolean).join(' ');
-    if (!isOwnExport && row.isEmpty('phone') && DECORATION_ROW.test(foldText(rowText))) {
+    if (!isOwnExport && isDecorationRow(row, foldText(rowText))) {
       row.reportError('skippedRow', rowText);
       continue;
     }

@@ -180,6 +180,11 @@ it.each([
     'Mascota;Dueño;Raza\n;Ana;Beagle',
     { name: 'Sin nombre', breed: 'Beagle' },
   ],
+  [
+    'no pet from a row of sums',
+    'Dueño;Tel;Mascota;Peso\nAna;612345678;Toby;4\nTotal;612345678;;4',
+    { name: 'Toby' },
+  ],
   ['two rows of one pet as one', 'Dueño;Mascota;Peso\nAna;Toby;4\nAna;toby;5', { weightKg: 5 }],
   [
     'no pet from a repeated header or a total',
