@@ -14,27 +14,24 @@ export function overrideFontScale(page, fontScale) {
 /** Scales the text on screen, honoring each component's own limit. */
 export function scaleRenderedText(page, fontScale) {
   return page.evaluate((scale) => {
-    const sizes = [...document.querySelectorAll('[dir=auto], input, textarea')]
-      .filter((element) => !element.dataset.isScaled)
-      .map((element) => {
-        let elementScale = scale;
-        let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-        for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
-          const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-          elementScale = Math.min(
-            elementScale,
-            allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale),
-          );
-        }
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return {
-          element,
-          fontSize: parseFloat(fontSize) * elementScale,
-          lineHeight: parseFloat(lineHeight) * elementScale,
-        };
-      });
+    const sizes = [...document.querySelectorAll('[dir=auto], input, textarea')].map((element) => {
+      let elementScale = scale;
+      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+      for (; fiber && fiber.stateNode !== element.parentElement; fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        elementScale = Math.min(
+          elementScale,
+          allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale),
+        );
+      }
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontSize: parseFloat(fontSize) * elementScale,
+        lineHeight: parseFloat(lineHeight) * elementScale,
+      };
+    });
     for (const { element, fontSize, lineHeight } of sizes) {
-      element.dataset.isScaled = 'true';
       element.style.fontSize = `${fontSize}px`;
       element.style.lineHeight = `${lineHeight}px`;
     }

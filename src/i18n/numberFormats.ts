@@ -15,7 +15,7 @@ export function formatDecimalInput(value: number | null | undefined, region: Reg
 }
 
 export function formatWeight(weightKg: number, region: Region): string {
-  return `${formatDecimal(weightKg, region)} ${t('units.kg')}`;
+  return `${formatDecimal(weightKg, region)}\u00a0${t('units.kg')}`;
 }
 
 /** "15.000" or "45,50": `parsePrice` reads it back to the same value. */

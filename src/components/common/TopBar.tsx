@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizeTokens } from '@/design/tokens';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { HeaderPanel } from './HeaderPanel';
@@ -12,11 +14,18 @@ interface TopBarProps {
 }
 
 export function TopBar({ title, action }: TopBarProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   return (
     <HeaderPanel>
       <Row justify="space-between">
         <BackButton />
-        <AppText variant="heading" role="heading" numberOfLines={2} isCentered>
+        <AppText
+          variant={isNarrow && !hasLargeText ? 'figure' : 'heading'}
+          role="heading"
+          numberOfLines={2}
+          isCentered
+        >
           {title}
         </AppText>
         <View style={styles.action}>{action}</View>

@@ -23,6 +23,8 @@ interface PetOverviewPanelProps {
   onShowReminders: () => void;
 }
 
+const LONG_NAME_LENGTH = 20;
+
 export function PetOverviewPanel({
   overview,
   onShowReminders,
@@ -46,7 +48,10 @@ export function PetOverviewPanel({
           <PetAvatar pet={pet} size={78} />
         </View>
         <Column fill gap="xs">
-          <AppText variant="title" role="heading">
+          <AppText
+            variant={pet.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            role="heading"
+          >
             {pet.name}
           </AppText>
           <AppText color="neutral">{details}</AppText>

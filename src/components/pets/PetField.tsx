@@ -20,7 +20,7 @@ export function PetField<Values extends FieldValues, Output>({
 }: PetFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const { data: pet } = usePetQuery(field.value);
+  const { data: pet, isPending } = usePetQuery(field.value);
   const picker = useDisclosure(!field.value);
 
   function selectPet(petId: string): void {
@@ -39,7 +39,7 @@ export function PetField<Values extends FieldValues, Output>({
         <SelectField
           label={t('pets.pet')}
           value={undefined}
-          placeholder={t('pets.choose')}
+          placeholder={t(field.value && isPending ? 'common.loading' : 'pets.choose')}
           error={fieldState.error?.message}
           icon="search"
           onPress={picker.open}
