@@ -52,7 +52,8 @@ export function DevPanel({ host, options, onChange }: DevPanelProps): ReactEleme
         <Text style={styles.name}>now</Text>
         <TextInput
           aria-label="now"
-          placeholder="2027-01-12T10:24"
+          placeholder="YYYY-MM-DDTHH:mm"
+          placeholderTextColor={colorTokens.neutral}
           defaultValue={options.now}
           onSubmitEditing={(event) => changeNow(event.nativeEvent.text)}
           style={styles.control}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colorTokens } from '@/design/tokens';
 import type { DevLayoutProps } from '@dev/devHost';
+import './phoneFrame.css';
 
 const PANEL_MIN_WINDOW_WIDTH = 820;
 
@@ -10,7 +11,9 @@ export function BrowserLayout({ panel, children }: DevLayoutProps): ReactElement
   const isWide = useWindowDimensions().width >= PANEL_MIN_WINDOW_WIDTH;
   return (
     <View style={[styles.fill, isWide && styles.desktop]}>
-      <View style={isWide ? styles.frame : styles.fill}>{children}</View>
+      <View id="phone-frame" style={isWide ? styles.frame : styles.fill}>
+        {children}
+      </View>
       {isWide && <View style={styles.frame}>{panel}</View>}
     </View>
   );
