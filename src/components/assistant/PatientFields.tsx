@@ -5,6 +5,7 @@ import { ChipField } from '@/components/common/form/ChipField';
 import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
 import { Grid } from '@/components/common/Grid';
+import { WeightField } from '@/components/weights/WeightField';
 import { SPECIES } from '@/domain/entities';
 import type { SuggestionRequest } from '@/domain/suggestions';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -37,7 +38,7 @@ export function PatientFields({ control }: PatientFieldsProps): ReactElement {
           t(`pets.species.${species}`),
           breed,
           age,
-          weightKg && `${weightKg} ${t('units.kg')}`,
+          weightKg && `${weightKg}\u00a0${t('units.kg')}`,
         ])}
         placeholder=""
         icon="create-outline"
@@ -64,13 +65,7 @@ export function PatientFields({ control }: PatientFieldsProps): ReactElement {
           unit={t('pets.ageUnits.years')}
           inputMode="decimal"
         />
-        <TextField
-          control={control}
-          name="weightKg"
-          label={t('pets.fields.weight')}
-          unit={t('units.kg')}
-          inputMode="decimal"
-        />
+        <WeightField control={control} name="weightKg" />
       </Grid>
     </>
   );

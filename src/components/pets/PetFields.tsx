@@ -10,6 +10,7 @@ import { TextField } from '@/components/common/form/TextField';
 import { Grid } from '@/components/common/Grid';
 import { Row } from '@/components/common/Row';
 import { OwnerField } from '@/components/owners/OwnerField';
+import { WeightField } from '@/components/weights/WeightField';
 import { SpeciesFace } from '@/design/artwork/SpeciesFace';
 import { SEXES, SPECIES, type Species } from '@/domain/entities';
 import { BirthFields } from './BirthFields';
@@ -109,13 +110,7 @@ export function PetFields({ form, petId = '' }: PetFieldsProps): ReactElement {
       />
       <Grid minCellWidth={130} gap="md">
         <BirthFields form={form} />
-        <TextField
-          control={control}
-          name="weightKg"
-          label={t('pets.fields.weight')}
-          unit={t('units.kg')}
-          inputMode="decimal"
-        />
+        <WeightField control={control} name="weightKg" />
       </Grid>
       <OptionalFields
         label={t('pets.form.moreFields')}

@@ -14,6 +14,7 @@ import { Grid } from '@/components/common/Grid';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Row } from '@/components/common/Row';
 import { PetAvatar } from '@/components/pets/PetAvatar';
+import { WeightField } from '@/components/weights/WeightField';
 import { spaceTokens } from '@/design/tokens';
 import { DOSE_TYPES } from '@/domain/entities';
 import { getVisitDate, type VisitCareType } from '@/domain/visits';
@@ -71,13 +72,7 @@ export function VisitSheet({ draft, request, onClose }: VisitSheetProps): ReactE
     >
       {serviceField.isOpen && <ServiceField control={control} name="services" />}
       <Grid minCellWidth={130} gap="md">
-        <TextField
-          control={control}
-          name="weightKg"
-          label={t('pets.fields.weight')}
-          unit={t('units.kg')}
-          inputMode="decimal"
-        />
+        <WeightField control={control} name="weightKg" />
         <PriceField form={form} />
       </Grid>
       <FormProvider {...form}>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/components/common/DeleteButton';
 import { DateInput } from '@/components/common/form/DateInput';
 import { FormSheet } from '@/components/common/form/FormSheet';
-import { TextField } from '@/components/common/form/TextField';
 import { Grid } from '@/components/common/Grid';
 import { showToast } from '@/components/common/showToast';
 import type { WeightMeasurement } from '@/domain/entities';
@@ -14,6 +13,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDeleteWeight, useSaveWeight } from '@/hooks/weights';
 import { formatDecimalInput } from '@/i18n/numberFormats';
 import { buildWeightSchema } from '@/validation/weightSchema';
+import { WeightField } from './WeightField';
 
 interface WeightSheetProps {
   petId: string;
@@ -52,14 +52,7 @@ export function WeightSheet({ petId, measurement, onClose }: WeightSheetProps): 
       onClose={onClose}
     >
       <Grid minCellWidth={130} gap="md">
-        <TextField
-          control={form.control}
-          name="weightKg"
-          label={t('pets.fields.weight')}
-          unit={t('units.kg')}
-          inputMode="decimal"
-          autoFocus={!id}
-        />
+        <WeightField control={form.control} name="weightKg" autoFocus={!id} />
         <DateInput
           control={form.control}
           name="measuredOn"
