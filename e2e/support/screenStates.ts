@@ -1,4 +1,12 @@
-import { downloadFile, fillField, openApp, pickFile, pressControl, swipeLeft } from './actions';
+import {
+  downloadFile,
+  fillField,
+  getControl,
+  openApp,
+  pickFile,
+  pressControl,
+  swipeLeft,
+} from './actions';
 
 const CLIENT_LIST = [
   'Clientes 2026;;;;;;',
@@ -14,6 +22,7 @@ const scrollToEnd = async (page) => {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 5000);
 };
+const waitForButton = (name) => (page) => getControl(page, name).waitFor();
 const pickOwnBackup = async (page) => {
   const backup = await downloadFile(page, 'Hacer una copia');
   await pressControl(page, 'Sí, la guardé');
@@ -54,7 +63,7 @@ export const SCREEN_STATES = {
   'appointment-edit': ['/appointments/toby_0/edit'],
   'visit-vaccination': ['/appointments/toby_0', 'Marcar como atendida', 'Anotar visita'],
   'visit-bath': ['/appointments/luna_0', 'Anotar visita', ['radio', '4 sem.']],
-  'visit-walk-in': ['/pets/rocky', 'Atender ahora'],
+  'visit-walk-in': ['/pets/rocky', 'Atender ahora', waitForButton('Guardar en el historial')],
   pets: ['/pets'],
   'pets-empty': ['/pets?scenario=empty'],
   'pet-history': ['/pets/toby'],
@@ -155,7 +164,7 @@ export const SCREEN_STATES = {
   backup: ['/backup'],
   'backup-saved-question': ['/backup', 'Hacer una copia'],
   'backup-preview': ['/backup', pickOwnBackup],
-  'backup-restored': ['/backup', pickOwnBackup, 'Restaurar'],
+  'backup-restored': ['/backup', pickOwnBackup, 'Restaurar', waitForButton(/^Deshacer/)],
   'backup-refused': ['/backup', (page) => pickFile(page, 'Elegir una copia', 'foto.jpg', 'JFIF')],
   import: ['/import'],
   'import-refused': [

@@ -8,6 +8,7 @@ import type { LocalDate } from '@/domain/dates';
 import { useDayAppointmentsQuery } from '@/hooks/appointments';
 import { useSettings } from '@/hooks/settings';
 import { useNow } from '@/hooks/useClock';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatLongDate } from '@/i18n/dateFormats';
 import { AgendaList } from './AgendaList';
 import { DayTotal } from './DayTotal';
@@ -20,11 +21,13 @@ export function DayAgenda({ date }: DayAgendaProps): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const query = useDayAppointmentsQuery(date);
   const rows = query.data ? buildDayTimeline({ ...query.data, hours: settings, now }) : [];
 
   const emptyState = (
     <EmptyState
+      isCompact={isNarrow}
       appearance={{ icon: 'calendar', tone: 'primary' }}
       title={t('agenda.empty.day.title')}
       message={t('agenda.empty.day.message', { date: formatLongDate(date) })}

@@ -12,8 +12,7 @@ interface AppTextProps extends TextProps {
 const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'section'];
 
 /** Already large, so they scale less than body text, as the system's own titles do. */
-const DISPLAY_VARIANTS: TextVariant[] = ['title', 'heading'];
-const MAX_DISPLAY_FONT_SCALE = 1.2;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.2, heading: 1.5 };
 
 export function AppText({
   variant = 'body',
@@ -24,9 +23,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={
-        DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : undefined
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,

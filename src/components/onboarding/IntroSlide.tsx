@@ -12,6 +12,7 @@ import { Row } from '@/components/common/Row';
 import { SpeciesFace } from '@/design/artwork/SpeciesFace';
 import { CARE_APPEARANCES, type Appearance } from '@/design/icons';
 import { shadowTokens, spaceTokens } from '@/design/tokens';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export const SLIDE_NAMES = ['agenda', 'history', 'reminders'] as const;
 export type SlideName = (typeof SLIDE_NAMES)[number];
@@ -43,20 +44,22 @@ const CARD_APPEARANCES: Record<SlideName, Record<'top' | 'middle' | 'bottom', Ap
 };
 
 const ANIMATION_SIZE = { width: 320, height: 320 };
+const NARROW_ANIMATION_SIZE = { width: 260, height: 260 };
 
 export function IntroSlide({ name }: IntroSlideProps): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
+  const animationSize = useIsNarrow() ? NARROW_ANIMATION_SIZE : ANIMATION_SIZE;
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.slide}>
       <View aria-hidden style={styles.illustration}>
-        <View style={styles.animation}>
+        <View style={[styles.animation, animationSize]}>
           <LottieView
             source={pawOrbitAnimation}
             autoPlay={!isMotionReduced}
             loop
-            style={ANIMATION_SIZE}
+            style={animationSize}
           />
         </View>
         {CARDS.map(({ position, species, coatSeed, rotate, translateX }) => (
@@ -103,6 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spaceTokens.sm,
   },
-  animation: { position: 'absolute', ...ANIMATION_SIZE },
+  animation: { position: 'absolute' },
   card: { width: '92%', maxWidth: 320, padding: 10, boxShadow: shadowTokens.raised },
 });
