@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
-  countFutureAppointments,
   findAppointment,
   findLastAppointment,
   listAppointmentsAroundDay,
   listAppointmentsByStatus,
 } from '@/database/appointments';
+import { countFutureAppointments } from '@/database/pendingAppointments';
 import {
   countAppointmentsByDate,
   countPendingAppointments,

@@ -1,8 +1,5 @@
-import {
-  findNextAppointment,
-  findOldestUnpaidAppointmentId,
-  listUpcomingAppointments,
-} from '@/database/appointments';
+import { findOldestUnpaidAppointmentId } from '@/database/appointments';
+import { findNextAppointment, listUpcomingAppointments } from '@/database/pendingAppointments';
 import {
   countAppointmentsByService,
   getOwnerTotals,

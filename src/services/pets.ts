@@ -1,4 +1,4 @@
-import { cancelFutureAppointments } from '@/database/appointments';
+import { cancelFutureAppointments } from '@/database/pendingAppointments';
 import { findOwner, refreshOwnerLastVisit } from '@/database/owners';
 import { replacePetPhoto } from '@/database/petPhotos';
 import {

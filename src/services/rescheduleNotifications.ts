@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import {
   listPendingAppointmentsFrom,
   listPendingAppointmentsInRange,
-} from '@/database/appointments';
+} from '@/database/pendingAppointments';
 import { countAppointmentsByDate } from '@/database/appointmentTotals';
 import type { Connection } from '@/database/createDatabase';
 import { countActiveReminders, countRemindersByDate } from '@/database/reminders';

@@ -2,9 +2,9 @@ import {
   findLastAppointment,
   findRebooking,
   getAppointment,
-  listPendingAppointmentsInRange,
   updateAppointment,
 } from '@/database/appointments';
+import { listPendingAppointmentsInRange } from '@/database/pendingAppointments';
 import { findVisitCareRecord } from '@/database/careRecords';
 import {
   deleteWeightMeasurement,
