@@ -55,7 +55,7 @@ module.exports = {
       ADAPTER_TESTS,
     ]),
   ],
-  collectCoverageFrom: ['{app,src,server}/**/*.{ts,tsx}', '!src/__tests__/**', '!**/*.d.ts'],
+  collectCoverageFrom: ['{app,src,server}/**/*.{ts,tsx}', '!src/__tests__/**', '!**/*.{d,test}.*'],
   coverageThreshold: { global: { branches: 80, functions: 80, lines: 80, statements: 80 } },
   coverageReporters: ['text-summary', 'json-summary'],
 };
