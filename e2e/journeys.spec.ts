@@ -124,6 +124,22 @@ test('an assistant in Spain imports a spreadsheet and restores it on a new phone
   await expect(getControl(newPhone, 'Niña · Perro · Begoña Peña')).toBeVisible();
 });
 
+test('a tap on the week strip opens that day', async ({ page }) => {
+  await openApp(page, '/agenda');
+
+  await pressControl(page, /^domingo 17 de enero/);
+
+  await expect(getControl(page, 'Día libre', 'heading')).toBeVisible();
+});
+
+test('a tap on a row of the agenda opens its appointment', async ({ page }) => {
+  await openApp(page, '/agenda');
+
+  await pressControl(page, /^10:30 · Toby · Lucía Herrera · Vacunación · Pendiente/);
+
+  await expect(getControl(page, 'Marcar como atendida')).toBeVisible();
+});
+
 test('a list of 1,000 pets mounts a bounded number of rows while it pages', async ({ page }) => {
   await openApp(page, '/pets?scenario=medium');
   await page

@@ -18,7 +18,7 @@ it('books a returning pet from the dashboard in 5 taps, with its last services a
   await pressControl('Nueva cita');
   await fillFields({ 'Mascota, dueño o teléfono': 'luna' });
   await pressControl(/^Luna/);
-  await pressControl(/^jueves 14 de enero/, 'radio');
+  await pressControl(/^jueves 14 de enero/);
   await pressControl('11:00', 'radio');
   await pressControl('Agendar · jue 14, 11:00');
 
@@ -78,7 +78,7 @@ describe('agenda', () => {
     );
     await waitUntilIdle();
 
-    expect(getControl(/^martes 19 de enero/, 'radio')).toBeChecked();
+    expect(getControl(/^martes 19 de enero/)).toBeSelected();
   });
 
   it('goes to the date chosen in the picker', async () => {

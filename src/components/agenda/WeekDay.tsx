@@ -31,7 +31,7 @@ export function WeekDay({
   return (
     <GestureButton
       label={`${formatLongDate(date)}, ${t('counts.appointments', { count: appointmentCount })}`}
-      isChecked={isSelected}
+      isSelected={isSelected}
       contentStyle={styles.content}
       onPress={onPress}
       style={[styles.day, isToday && styles.today, isSelected && styles.selected]}

@@ -5,7 +5,7 @@ import { RectButton } from 'react-native-gesture-handler';
 interface GestureButtonProps {
   label: string;
   /** Set for one option of a group. */
-  isChecked?: boolean;
+  isSelected?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
   /** Holds the background, which the press feedback is drawn over. */
@@ -17,7 +17,7 @@ interface GestureButtonProps {
 /** For use inside a swipeable area, where a swipe would also press a `Touchable`. */
 export function GestureButton({
   label,
-  isChecked,
+  isSelected,
   isDisabled,
   onPress,
   style,
@@ -25,17 +25,17 @@ export function GestureButton({
   children,
 }: GestureButtonProps): ReactElement {
   return (
-    <RectButton role="none" enabled={!isDisabled} onPress={() => onPress()} style={style}>
-      <View
-        accessible
-        role={isChecked === undefined ? 'button' : 'radio'}
-        aria-label={label}
-        aria-checked={isChecked}
-        aria-disabled={isDisabled}
-        style={[styles.content, contentStyle]}
-      >
-        {children}
-      </View>
+    <RectButton
+      // A native component, which does not translate `role` and `aria-*` as `View` does.
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      accessibilityState={{ selected: isSelected, disabled: isDisabled }}
+      enabled={!isDisabled}
+      onPress={() => onPress()}
+      style={style}
+    >
+      <View style={[styles.content, contentStyle]}>{children}</View>
     </RectButton>
   );
 }
