@@ -13,7 +13,7 @@ import { TopBar } from '@/components/common/TopBar';
 import { useDependencies } from '@/dependencies/DependenciesContext';
 import { spaceTokens } from '@/design/tokens';
 import type { SheetLayout } from '@/domain/spreadsheet/layout';
-import { useSettings } from '@/hooks/settings';
+import { useAreSettingsPending, useSettings } from '@/hooks/settings';
 import { useImportClients } from '@/hooks/spreadsheets';
 import { useProgressAction } from '@/hooks/useProgressAction';
 import { appendCount, joinDetails } from '@/i18n/listFormats';
@@ -41,6 +41,7 @@ export function PreviewStep({
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { region } = useSettings();
+  const areSettingsPending = useAreSettingsPending();
   const importClients = useImportClients();
   const { clients, counts } = preview;
   const errorRows = useMemo(
@@ -95,7 +96,7 @@ export function PreviewStep({
       <FooterBar>
         <ActionButton
           label={t('spreadsheets.preview.import', { count: counts.pets })}
-          isDisabled={isStale || counts.pets + counts.owners === 0}
+          isDisabled={areSettingsPending || isStale || counts.pets + counts.owners === 0}
           onPress={importing.run}
         />
       </FooterBar>
